@@ -1,0 +1,7 @@
+/** The settings that the app and the functions share in development. */
+export function getDevConfig({ host, ports, projectId }) {
+    return {
+        publicPagesUrl: `http://${host}:${ports.functions}/${projectId}/asia-east1/servePublicPages`,
+        supportEmail: "support@spinward.example",
+    };
+}

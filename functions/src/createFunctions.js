@@ -1,0 +1,19 @@
+import { onSchedule } from "firebase-functions/scheduler";
+
+import { AREAS } from "./areas.js";
+import { REGION } from "./core/region.js";
+import { runScheduledCleanup } from "./runScheduledCleanup.js";
+
+/** Builds every deployed function, by name, on the given services. The entry point initialises the Admin SDK. */
+export function createFunctions(services) {
+    const scheduledCleanup = onSchedule(
+        {
+            region: REGION,
+            schedule: "every 5 minutes",
+            timeoutSeconds: 300,
+            secrets: [...services.secrets.media, ...services.secrets.identity, ...services.secrets.billing],
+        },
+        () => runScheduledCleanup(Date.now(), services),
+    );
+    return Object.assign({ scheduledCleanup }, ...AREAS.map((area) => area.createFunctions(services)));
+}

@@ -1,0 +1,3 @@
+export const mediaArea = {
+    createFunctions: () => ({}),
+};
