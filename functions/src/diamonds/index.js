@@ -1,3 +1,6 @@
+import { refundExpiredCharges } from "./refundDiamonds.js";
+
 export const diamondsArea = {
     createFunctions: () => ({}),
+    runCleanup: refundExpiredCharges,
 };
