@@ -1,3 +1,14 @@
+import { getRequestListener } from "@hono/node-server";
+import { onRequest } from "firebase-functions/https";
+
+import { REGION } from "../core/region.js";
+import { createPagesApp } from "./createPagesApp.js";
+
 export const pagesArea = {
-    createFunctions: () => ({}),
+    createFunctions: (services) => ({
+        servePublicPages: onRequest(
+            { region: REGION, invoker: "public" },
+            getRequestListener(createPagesApp(services).fetch, { overrideGlobalObjects: false }),
+        ),
+    }),
 };

@@ -1,0 +1,67 @@
+import { z } from "zod";
+
+import { citySchema } from "../common/cities.js";
+import { codeSchema, normalizeCode } from "../common/codes.js";
+import { createTextSchema } from "../common/text.js";
+
+export const NICKNAME_MAX_LENGTH = 16;
+export const PASSWORD_MIN_LENGTH = 8;
+export const DELETION_CONFIRMATION = "DELETE";
+
+const NICKNAME_MIN_LENGTH = 2;
+const PASSWORD_MAX_LENGTH = 128;
+const EMAIL_MAX_LENGTH = 254;
+
+const emailSchema = z
+    .string("email-required")
+    .overwrite((text) => text.normalize("NFKC").trim().toLowerCase())
+    .min(1, { error: "email-required", abort: true })
+    .max(EMAIL_MAX_LENGTH, { error: "email-invalid", abort: true })
+    .regex(z.regexes.html5Email, { error: "email-invalid", abort: true })
+    .regex(/@.+\./, "email-invalid");
+
+// A password is neither trimmed nor normalised: every character of it counts.
+const newPasswordSchema = z
+    .string("password-required")
+    .refine(
+        (password) => Array.from(password).length >= PASSWORD_MIN_LENGTH,
+        `password-too-short:${PASSWORD_MIN_LENGTH}`,
+    )
+    .refine(
+        (password) => Array.from(password).length <= PASSWORD_MAX_LENGTH,
+        `text-too-long:${PASSWORD_MAX_LENGTH}`,
+    );
+
+const optionalCodeSchema = z.preprocess(
+    (value) => (typeof value === "string" && normalizeCode(value) === "" ? null : (value ?? null)),
+    codeSchema.nullable(),
+);
+
+export const loginSchema = z.object({
+    email: emailSchema,
+    password: z.string("password-required").min(1, "password-required"),
+});
+
+export const passwordResetSchema = z.object({ email: emailSchema });
+
+export const profileEditSchema = z.object({
+    nickname: createTextSchema({ minLength: NICKNAME_MIN_LENGTH, maxLength: NICKNAME_MAX_LENGTH }),
+    homeCity: citySchema,
+});
+
+export const profileSetupSchema = profileEditSchema.extend({
+    inviteCode: optionalCodeSchema,
+    hasAcceptedTerms: z.literal(true, "terms-required"),
+});
+
+export const registrationSchema = profileSetupSchema.extend({
+    email: emailSchema,
+    password: newPasswordSchema,
+});
+
+export const accountDeletionSchema = z.object({
+    confirmation: z
+        .string("deletion-unconfirmed")
+        .overwrite((text) => text.normalize("NFKC").trim().toUpperCase())
+        .refine((text) => text === DELETION_CONFIRMATION, "deletion-unconfirmed"),
+});

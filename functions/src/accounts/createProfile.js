@@ -1,0 +1,49 @@
+import { buildInitialAccount, buildInitialProfile } from "@spinward/domain";
+import { getFirestore, Timestamp } from "firebase-admin/firestore";
+
+import { findUnusedCode, resolveCode, writeCode } from "../core/codes.js";
+import { recountSocialScore } from "../core/recountSocialScore.js";
+import { getAccountReference, getProfileReference } from "../core/references.js";
+import { createRefusal } from "../core/refusals.js";
+
+/** Returns the sign-in method of an ID token. `signInWithProvider` names its provider in a custom claim. */
+function getAuthMethod(token) {
+    return token.authMethod ?? token.firebase.sign_in_provider;
+}
+
+/** Creates the caller's profile, account and invite code. A repeated call leaves them as they are. */
+export async function createProfile({ data, userId, token, now }) {
+    const { nickname, homeCity, inviteCode: friendCode } = data;
+    const inviterId =
+        friendCode && (await resolveCode({ code: friendCode, expectedKind: "invite", userId, now }));
+
+    await getFirestore().runTransaction(async (transaction) => {
+        const profile = await transaction.get(getProfileReference(userId));
+        if (profile.get("deletedAt")) {
+            throw createRefusal("account-deleted", "The caller's profile is a tombstone.");
+        }
+        if (profile.exists) {
+            return;
+        }
+        if (inviterId && !(await transaction.get(getAccountReference(inviterId))).exists) {
+            throw createRefusal("code-unknown", "The owner of inviteCode has no active profile.");
+        }
+        const inviteCode = await findUnusedCode(transaction);
+        const createdAt = Timestamp.fromMillis(now);
+        writeCode(transaction, inviteCode, { kind: "invite", targetId: userId });
+        transaction.create(profile.ref, { ...buildInitialProfile({ nickname, homeCity }), createdAt });
+        transaction.create(getAccountReference(userId), {
+            ...buildInitialAccount({
+                email: token.email ?? null,
+                authMethods: [getAuthMethod(token)],
+                inviteCode,
+                invitedBy: inviterId,
+            }),
+            termsAcceptedAt: createdAt,
+        });
+    });
+
+    if (inviterId) {
+        await recountSocialScore(inviterId);
+    }
+}
