@@ -1,0 +1,28 @@
+import { LOOPBACK_HOST, ports } from "../../dev/environment.js";
+
+async function requestEmulator(method, port, path) {
+    const url = `http://${LOOPBACK_HOST}:${port}${path}`;
+    const response = await fetch(url, { method, headers: { Authorization: "Bearer owner" } }).catch((cause) => {
+        throw new Error(`No emulator on port ${port}. Start the emulators: npm run emulators`, { cause });
+    });
+    if (!response.ok) {
+        throw new Error(`${method} ${url} returned ${response.status}: ${await response.text()}`);
+    }
+}
+
+/** Deletes every document and account of the project that `connectAdminSdk` selected. */
+export async function clearProject() {
+    const projectPath = `/emulator/v1/projects/${process.env.GCLOUD_PROJECT}`;
+    await requestEmulator("DELETE", ports.firestore, `${projectPath}/databases/(default)/documents`);
+    await requestEmulator("DELETE", ports.auth, `${projectPath}/accounts`);
+}
+
+/** Runs `action` while the Functions emulator drops Firestore events, for bulk writes. */
+export async function runWithoutTriggers(action) {
+    await requestEmulator("PUT", ports.hub, "/functions/disableBackgroundTriggers");
+    try {
+        return await action();
+    } finally {
+        await requestEmulator("PUT", ports.hub, "/functions/enableBackgroundTriggers");
+    }
+}
