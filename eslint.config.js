@@ -16,10 +16,16 @@ const FIREBASE_IMPORTS = {
 };
 const APP_IMPORTS = [
     DEV_IMPORTS,
-    { regex: "^(react-native-web|react-dom|firebase-admin|firebase-functions|node:)", message: "The app runs on a phone." },
+    {
+        regex: "^(react-native-web|react-dom|firebase-admin|firebase-functions|node:)",
+        message: "The app runs on a phone.",
+    },
     { regex: "^\\..*/functions/", message: "Import the domain as @spinward/domain." },
     { regex: "^date-fns(/locale)?$", message: "Import date-fns by subpath to keep the bundle small." },
-    { regex: "^@expo/vector-icons$", message: "Import one icon set by subpath to keep its fonts out of the bundle." },
+    {
+        regex: "^@expo/vector-icons$",
+        message: "Import one icon set by subpath to keep its fonts out of the bundle.",
+    },
     { regex: "^zod", message: "Schemas live in @spinward/domain." },
 ];
 
@@ -48,7 +54,8 @@ const APP_SYNTAX = [
 function forbidLayers(layerNames) {
     return {
         regex: `^(\\.\\./)+(${layerNames.join("|")})/`,
-        message: "Imports run one way: screens, then components and data, then context and services, then the domain.",
+        message:
+            "Imports run one way: screens, then components and data, then context and services, then the domain.",
     };
 }
 
@@ -94,7 +101,15 @@ export default defineConfig([
                 {
                     mode: "jsx-only",
                     "jsx-attributes": {
-                        include: ["label", "title", "message", "placeholder", "accessibilityLabel", "accessibilityHint", "aria-label"],
+                        include: [
+                            "label",
+                            "title",
+                            "message",
+                            "placeholder",
+                            "accessibilityLabel",
+                            "accessibilityHint",
+                            "aria-label",
+                        ],
                     },
                     callees: { exclude: [".*"] },
                     "object-properties": { exclude: [".*"] },
@@ -106,8 +121,14 @@ export default defineConfig([
     restrictImports(["src/**", "index.js"], [...APP_IMPORTS, FIREBASE_IMPORTS]),
     restrictImports(["src/components/**"], [...APP_IMPORTS, FIREBASE_IMPORTS, forbidLayers(["screens"])]),
     restrictImports(["src/data/**"], [...APP_IMPORTS, forbidLayers(["screens", "components", "navigation"])]),
-    restrictImports(["src/context/**"], [...APP_IMPORTS, FIREBASE_IMPORTS, forbidLayers(["screens", "components", "navigation"])]),
-    restrictImports(["src/services/**"], [...APP_IMPORTS, forbidLayers(["screens", "components", "navigation", "data", "context"])]),
+    restrictImports(
+        ["src/context/**"],
+        [...APP_IMPORTS, FIREBASE_IMPORTS, forbidLayers(["screens", "components", "navigation"])],
+    ),
+    restrictImports(
+        ["src/services/**"],
+        [...APP_IMPORTS, forbidLayers(["screens", "components", "navigation", "data", "context"])],
+    ),
     restrictImports(
         ["src/{theme,locales,utils}/**"],
         [...APP_IMPORTS, FIREBASE_IMPORTS, forbidLayers(["screens", "components", "navigation", "data"])],
@@ -139,7 +160,9 @@ export default defineConfig([
     {
         files: TEST_FILES,
         extends: [jest.configs["flat/recommended"]],
-        rules: { "jest/expect-expect": ["error", { assertFunctionNames: ["expect*", "assert*", "fc.assert"] }] },
+        rules: {
+            "jest/expect-expect": ["error", { assertFunctionNames: ["expect*", "assert*", "fc.assert"] }],
+        },
     },
     {
         // Playwright's fixtures call a parameter named `use`, which is not React's hook.

@@ -8,6 +8,7 @@ const BASE_PORTS = {
     media: 9195,
     preview: 8081,
     hub: 4400,
+    logging: 4503,
     firestoreWebsocket: 9152,
     eventarc: 9298,
     tasks: 9497,

@@ -8,7 +8,9 @@ const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
 
 export async function checkEmulatorPrerequisites() {
     if (!which.sync("firebase", { nothrow: true })) {
-        throw new CommandError("The Firebase CLI is not on PATH. Install it: npm install -g firebase-tools@14");
+        throw new CommandError(
+            "The Firebase CLI is not on PATH. Install it: npm install -g firebase-tools@14",
+        );
     }
     // macOS has a `java` launcher even without a runtime, so finding it on PATH proves nothing.
     if ((await execa("java", ["-version"], { reject: false })).failed) {
@@ -20,7 +22,9 @@ export function findChromium() {
     const commands = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : CHROMIUM_COMMANDS;
     const executablePath = commands.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
     if (!executablePath) {
-        throw new CommandError("Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.");
+        throw new CommandError(
+            "Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.",
+        );
     }
     return executablePath;
 }

@@ -26,6 +26,7 @@ async function writeConfig() {
         firestore: { host: BIND_HOST, port: ports.firestore, websocketPort: ports.firestoreWebsocket },
         functions: { host: BIND_HOST, port: ports.functions },
         hub: { host: LOOPBACK_HOST, port: ports.hub },
+        logging: { host: LOOPBACK_HOST, port: ports.logging },
         eventarc: { host: LOOPBACK_HOST, port: ports.eventarc },
         tasks: { host: LOOPBACK_HOST, port: ports.tasks },
     });
@@ -79,7 +80,11 @@ export async function startEmulators({ isParallel = false } = {}) {
     const mediaDirectory = path.join(STATE_DIRECTORY, "media");
     await mkdir(mediaDirectory, { recursive: true });
 
-    const mediaServer = await startMediaServer({ host: BIND_HOST, port: ports.media, directory: mediaDirectory });
+    const mediaServer = await startMediaServer({
+        host: BIND_HOST,
+        port: ports.media,
+        directory: mediaDirectory,
+    });
     registerCleanup(() => mediaServer.close());
 
     const emulatorProcess = startProcess(
@@ -93,6 +98,8 @@ export async function startEmulators({ isParallel = false } = {}) {
         ],
         { cwd: STATE_DIRECTORY, env: await createEnvironment(), all: true, buffer: false },
     );
-    emulatorProcess.then(() => failCommand(new CommandError(`The emulators exited. See ${EMULATOR_LOG_PATH}`)));
+    emulatorProcess.then(() =>
+        failCommand(new CommandError(`The emulators exited. See ${EMULATOR_LOG_PATH}`)),
+    );
     await waitUntilReady(emulatorProcess);
 }

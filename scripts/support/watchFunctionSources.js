@@ -16,7 +16,9 @@ function getLatestModificationTime() {
         ...listSourceFiles("functions/domain", { recursive: true }),
         ...listSourceFiles("dev"),
     ];
-    return Math.max(...filePaths.map((filePath) => statSync(filePath, { throwIfNoEntry: false })?.mtimeMs ?? 0));
+    return Math.max(
+        ...filePaths.map((filePath) => statSync(filePath, { throwIfNoEntry: false })?.mtimeMs ?? 0),
+    );
 }
 
 /** The Functions emulator watches only dev/functions, so touch its entry when an imported file changes. */

@@ -1,12 +1,13 @@
 import { LOOPBACK_HOST, ports } from "../../dev/environment.js";
 import { PROJECT_ID } from "../../dev/ports.js";
+import { REGION } from "../../functions/src/core/region.js";
 
 const SIGN_IN_URL = `http://${LOOPBACK_HOST}:${ports.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=emulator`;
 
 const idTokensByUserId = new Map();
 
 export function getFunctionUrl(functionName) {
-    return `http://${LOOPBACK_HOST}:${ports.functions}/${PROJECT_ID}/asia-east1/${functionName}`;
+    return `http://${LOOPBACK_HOST}:${ports.functions}/${PROJECT_ID}/${REGION}/${functionName}`;
 }
 
 async function postJson(url, body, headers) {

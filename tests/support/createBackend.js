@@ -48,7 +48,11 @@ export function createBackend(serviceOverrides = {}) {
             uid: player.userId,
             token: { email: player.email, firebase: { sign_in_provider: "password" }, ...player.claims },
         };
-        const request = { data: copyThroughJson(data), auth: auth ?? undefined, rawRequest: { ip: "127.0.0.1", headers: {} } };
+        const request = {
+            data: copyThroughJson(data),
+            auth: auth ?? undefined,
+            rawRequest: { ip: "127.0.0.1", headers: {} },
+        };
         return copyThroughJson(await functions[functionName].run(request));
     }
 

@@ -2,9 +2,11 @@ import { LOOPBACK_HOST, ports } from "../../dev/environment.js";
 
 async function requestEmulator(method, port, path) {
     const url = `http://${LOOPBACK_HOST}:${port}${path}`;
-    const response = await fetch(url, { method, headers: { Authorization: "Bearer owner" } }).catch((cause) => {
-        throw new Error(`No emulator on port ${port}. Start the emulators: npm run emulators`, { cause });
-    });
+    const response = await fetch(url, { method, headers: { Authorization: "Bearer owner" } }).catch(
+        (cause) => {
+            throw new Error(`No emulator on port ${port}. Start the emulators: npm run emulators`, { cause });
+        },
+    );
     if (!response.ok) {
         throw new Error(`${method} ${url} returned ${response.status}: ${await response.text()}`);
     }

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import path from "node:path";
 import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
+import { buildInitialAccount, buildInitialProfile } from "@spinward/domain";
 import { doc, setLogLevel, Timestamp, writeBatch } from "firebase/firestore";
 import { LOOPBACK_HOST, ports } from "../../dev/environment.js";
 
@@ -9,34 +10,16 @@ const RULES_PATH = path.resolve(import.meta.dirname, "../../firestore.rules");
 
 /** Returns the two documents of an active player, keyed by path, for `writeDocuments`. */
 export function buildPlayerDocuments(userId, { profile, account } = {}) {
+    const email = `${userId}@spinward.example`;
     return {
         [`users/${userId}`]: {
-            nickname: userId,
-            homeCity: "taipei",
-            starCoins: 100,
-            titleLevel: 1,
-            wins: 0,
-            losses: 0,
-            currentStreak: 0,
-            longestStreak: 0,
-            finishCounts: { spin: 0, over: 0, burst: 0, extreme: 0 },
-            socialCount: 0,
+            ...buildInitialProfile({ nickname: userId, homeCity: "TW-TPE" }),
             createdAt: Timestamp.now(),
             ...profile,
         },
         [`users/${userId}/private/account`]: {
-            email: `${userId}@example.com`,
-            authMethods: ["password"],
-            redDiamonds: 0,
-            inviteCode: "ABCDEFG",
-            invitedBy: null,
-            roles: [],
-            activeMatchId: null,
-            suspendedAt: null,
-            writeBlockedUntil: null,
-            lastCoinClaimAt: null,
+            ...buildInitialAccount({ email, authMethods: ["password"], inviteCode: "ABCDEFG" }),
             mediaUrlPrefix: `https://media.example.com/${userId}/`,
-            termsAcceptedAt: Timestamp.now(),
             ...account,
         },
     };
@@ -52,7 +35,11 @@ export function setUpRules() {
         setLogLevel("silent");
         environment = await initializeTestEnvironment({
             projectId: `demo-${randomUUID().slice(0, 8)}`,
-            firestore: { host: LOOPBACK_HOST, port: ports.firestore, rules: readFileSync(RULES_PATH, "utf8") },
+            firestore: {
+                host: LOOPBACK_HOST,
+                port: ports.firestore,
+                rules: readFileSync(RULES_PATH, "utf8"),
+            },
         });
     });
     afterEach(() => environment.clearFirestore());
@@ -61,7 +48,9 @@ export function setUpRules() {
     /** Returns a client database signed in as `userId`, or signed out when `userId` is null. */
     function getDatabaseAs(userId) {
         if (!databasesByUserId.has(userId)) {
-            const context = userId ? environment.authenticatedContext(userId) : environment.unauthenticatedContext();
+            const context = userId
+                ? environment.authenticatedContext(userId)
+                : environment.unauthenticatedContext();
             databasesByUserId.set(userId, context.firestore());
         }
         return databasesByUserId.get(userId);
@@ -72,7 +61,9 @@ export function setUpRules() {
         return environment.withSecurityRulesDisabled((context) => {
             const database = context.firestore();
             const batch = writeBatch(database);
-            Object.entries(dataByPath).forEach(([documentPath, data]) => batch.set(doc(database, documentPath), data));
+            Object.entries(dataByPath).forEach(([documentPath, data]) =>
+                batch.set(doc(database, documentPath), data),
+            );
             return batch.commit();
         });
     }
