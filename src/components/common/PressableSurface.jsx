@@ -1,0 +1,24 @@
+import { Pressable, StyleSheet } from "react-native";
+
+/** The base of every control: a `Pressable` with a role, an accessible `label` and press feedback. */
+export default function PressableSurface({
+    label,
+    role = "button",
+    disabled = false,
+    style,
+    ...pressableProps
+}) {
+    return (
+        <Pressable
+            role={role}
+            aria-label={label}
+            disabled={disabled}
+            style={({ pressed }) => [style, pressed && styles.pressed]}
+            {...pressableProps}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    pressed: { opacity: 0.72, transform: [{ scale: 0.98 }] },
+});

@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { colors } from "../../theme/theme.js";
+import EmptyState from "../common/EmptyState.jsx";
+
+/** What `ErrorBoundary` shows. It needs no provider, since a provider may be what failed. */
+export default function CrashFallback({ onRestart }) {
+    const { t } = useTranslation();
+    return (
+        <EmptyState
+            color={colors.error}
+            title={t("common.crash.title")}
+            message={t("common.crash.message")}
+            actionLabel={t("common.crash.restart")}
+            actionIcon="refresh"
+            onAction={onRestart}
+            style={styles.screen}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { backgroundColor: colors.background },
+});

@@ -1,0 +1,18 @@
+import { useEffect, useEffectEvent } from "react";
+import { BackHandler, Platform } from "react-native";
+
+/** While the caller is mounted, Android's back button calls `onBack` instead of navigating. */
+export function useAndroidBack(onBack) {
+    const handleBackPress = useEffectEvent(() => {
+        onBack();
+        return true;
+    });
+
+    useEffect(() => {
+        if (Platform.OS !== "android") {
+            return undefined;
+        }
+        const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
+        return () => subscription.remove();
+    }, []);
+}
