@@ -1,1 +1,2 @@
+export * from "./accountToken.js";
 export * from "./catalogue.js";
