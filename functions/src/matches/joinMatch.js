@@ -1,0 +1,60 @@
+import { addMatchGuest, expireOverdueMatch, getJoinRejectionReason, isMatchActive } from "@spinward/domain";
+import { getFirestore } from "firebase-admin/firestore";
+
+import { resolveCode } from "../core/codes.js";
+import { getAccountReference, getProfileReference } from "../core/references.js";
+import { createRefusal } from "../core/refusals.js";
+import { assertNoActiveMatch, replaceIdleMatch } from "./activeMatch.js";
+import { getMatchReference, getStandingReference, readDocuments, writeMatch } from "./documents.js";
+import { getAvailableBalance, getOpenTournament } from "./eligibility.js";
+
+async function readEntry(transaction, match, userId) {
+    const [[entry]] = await Promise.all([
+        readDocuments(transaction, [getStandingReference(match, userId)]),
+        getOpenTournament(match.tournamentId),
+    ]);
+    return entry;
+}
+
+/** Makes the user the guest of a waiting match. Without `hasCode`, only the invited user may join. */
+export async function joinWaitingMatch(transaction, { matchId, hasCode, userId, now }) {
+    const [storedMatch, account, profile] = await readDocuments(transaction, [
+        getMatchReference(matchId),
+        getAccountReference(userId),
+        getProfileReference(userId),
+    ]);
+    if (!storedMatch || (!hasCode && storedMatch.invitedUserId !== userId)) {
+        throw createRefusal(
+            hasCode ? "code-expired" : "match-not-found",
+            `Match ${matchId} is not available.`,
+        );
+    }
+    const match = expireOverdueMatch(storedMatch, now);
+    if (match.guestId === userId && isMatchActive(match)) {
+        return { matchId };
+    }
+    const rejectionReason = getJoinRejectionReason(match, userId, now);
+    if (rejectionReason) {
+        throw createRefusal(
+            rejectionReason,
+            `User ${userId} cannot join match ${matchId}: ${rejectionReason}.`,
+        );
+    }
+    const standing = match.tournamentId ? await readEntry(transaction, match, userId) : profile;
+    const balance = getAvailableBalance(match, standing);
+    assertNoActiveMatch(account);
+
+    writeMatch(transaction, addMatchGuest(match, { userId, balance, now }));
+    transaction.update(getAccountReference(userId), { activeMatchId: matchId });
+    return { matchId };
+}
+
+export async function joinMatch({ data, userId, now }) {
+    const matchId =
+        data.matchId ?? (await resolveCode({ code: data.code, expectedKind: "match", userId, now }));
+    return replaceIdleMatch({ userId, now }, () =>
+        getFirestore().runTransaction((transaction) =>
+            joinWaitingMatch(transaction, { matchId, hasCode: data.code !== null, userId, now }),
+        ),
+    );
+}
