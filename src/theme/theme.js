@@ -76,6 +76,9 @@ export const titleVisuals = {
     legend: { color: colors.purple, icon: "crown" },
 };
 
+/** Colours of ranks 1 to 3. */
+export const medalColors = [colors.gold, colors.silver, colors.bronze];
+
 /** Colours of notices and flash messages, by tone. */
 export const toneVisuals = {
     info: {

@@ -1,1 +1,5 @@
-export {};
+export * from "../artwork/index.js";
+export * from "./coinClaim.js";
+export * from "./leaderboards.js";
+export * from "./schemas.js";
+export * from "./statistics.js";

@@ -1,3 +1,12 @@
+import { coinClaimSchema, inviteRedemptionSchema } from "@spinward/domain";
+
+import { defineCallable } from "../core/defineCallable.js";
+import { claimStarCoins } from "./claimStarCoins.js";
+import { redeemInviteCode } from "./redeemInviteCode.js";
+
 export const playersArea = {
-    createFunctions: () => ({}),
+    createFunctions: () => ({
+        claimStarCoins: defineCallable({ schema: coinClaimSchema }, claimStarCoins),
+        redeemInviteCode: defineCallable({ schema: inviteRedemptionSchema }, redeemInviteCode),
+    }),
 };
