@@ -1,24 +1,16 @@
-import { readdirSync, statSync, utimesSync } from "node:fs";
-import path from "node:path";
+import { statSync, utimesSync } from "node:fs";
+import { listSourceFiles } from "./listSourceFiles.js";
 import { resolvePath } from "./paths.js";
 
 const POLL_INTERVAL_MILLISECONDS = 2000;
-
-function listSourceFiles(directory, options) {
-    return readdirSync(resolvePath(directory), options)
-        .filter((fileName) => fileName.endsWith(".js") && !fileName.endsWith(".test.js"))
-        .map((fileName) => resolvePath(path.join(directory, fileName)));
-}
+const ENTRY_PATH = resolvePath("dev/functions/index.js");
 
 function getLatestModificationTime() {
-    const filePaths = [
-        ...listSourceFiles("functions/src", { recursive: true }),
-        ...listSourceFiles("functions/domain", { recursive: true }),
-        ...listSourceFiles("dev"),
-    ];
-    return Math.max(
-        ...filePaths.map((filePath) => statSync(filePath, { throwIfNoEntry: false })?.mtimeMs ?? 0),
-    );
+    const modificationTimes = ["functions", "dev"]
+        .flatMap(listSourceFiles)
+        .filter((filePath) => filePath !== ENTRY_PATH)
+        .map((filePath) => statSync(filePath, { throwIfNoEntry: false })?.mtimeMs ?? 0);
+    return Math.max(...modificationTimes);
 }
 
 /** The Functions emulator watches only dev/functions, so touch its entry when an imported file changes. */
@@ -28,7 +20,7 @@ export function watchFunctionSources() {
         const latestTime = getLatestModificationTime();
         if (latestTime !== previousTime) {
             previousTime = latestTime;
-            utimesSync(resolvePath("dev/functions/index.js"), new Date(), new Date());
+            utimesSync(ENTRY_PATH, new Date(), new Date());
         }
     }, POLL_INTERVAL_MILLISECONDS);
 }

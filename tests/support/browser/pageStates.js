@@ -1,0 +1,57 @@
+import { ports } from "../../../dev/environment.js";
+
+function isFirestoreUrl(url) {
+    return url.port === String(ports.firestore);
+}
+
+function isFunctionsUrl(url) {
+    return url.port === String(ports.functions);
+}
+
+function isBackendUrl(url) {
+    return isFirestoreUrl(url) || isFunctionsUrl(url) || url.port === String(ports.auth);
+}
+
+/** Opens `path` without reloading the page, so the session and the query cache stay in memory. */
+export async function navigateTo(page, path) {
+    await page.evaluate((targetPath) => {
+        history.pushState(null, "", targetPath);
+        dispatchEvent(new PopStateEvent("popstate"));
+    }, path);
+}
+
+/** Holds every later request to the backend, for a loading state. Returns the function that sends them. */
+export async function stallBackend(page) {
+    let resumeBackend;
+    const resumed = new Promise((resolve) => {
+        resumeBackend = resolve;
+    });
+    await page.route(isBackendUrl, async (route) => {
+        await resumed;
+        await route.fallback();
+    });
+    return resumeBackend;
+}
+
+/**
+ * Makes every later read and call fail while the page stays online, for an error state. Listeners that
+ * are already open, such as the session's, keep working. Returns the function that ends the failure.
+ */
+export async function failBackend(page) {
+    let isFailing = true;
+    await page.route(isBackendUrl, (route) => {
+        const request = route.request();
+        if (!isFailing) {
+            return route.fallback();
+        }
+        if (!request.url().includes("/Listen/channel")) {
+            return route.abort();
+        }
+        // Reads share one stream. The rules deny each new target once it names an unknown collection.
+        const postData = request.postData()?.replace(/(collectionId%22%3A%22|%2Fdocuments%2F)/g, "$1unknown-");
+        return route.fallback({ postData });
+    });
+    return () => {
+        isFailing = false;
+    };
+}
