@@ -8,3 +8,5 @@ export const host = process.env.SPINWARD_HOST ?? LOOPBACK_HOST;
 export const portOffset = Number(process.env.SPINWARD_PORT_OFFSET ?? 0);
 
 export const ports = getPorts(portOffset);
+
+export const bindHost = host === LOOPBACK_HOST ? LOOPBACK_HOST : "0.0.0.0";

@@ -3,7 +3,7 @@ import { mkdir, mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { createInterface } from "node:readline";
-import { host, LOOPBACK_HOST, portOffset, ports } from "../../dev/environment.js";
+import { bindHost, LOOPBACK_HOST, portOffset, ports } from "../../dev/environment.js";
 import { startMediaServer } from "../../dev/mediaServer.js";
 import { PROJECT_ID } from "../../dev/ports.js";
 import { resolvePath } from "./paths.js";
@@ -11,7 +11,6 @@ import { checkEmulatorPrerequisites, checkPortsAvailable } from "./prerequisites
 import { CommandError, failCommand, registerCleanup } from "./runCommand.js";
 import { startProcess } from "./startProcess.js";
 
-const BIND_HOST = host === LOOPBACK_HOST ? LOOPBACK_HOST : "0.0.0.0";
 const STATE_DIRECTORY = resolvePath(".cache", `emulators-${portOffset}`);
 const READY_LINE = "All emulators ready";
 const LOAD_FAILURE_LINE = "Failed to load function definition";
@@ -22,9 +21,9 @@ export const EMULATOR_LOG_PATH = path.join(STATE_DIRECTORY, "emulators.log");
 async function writeConfig() {
     const config = JSON.parse(await readFile(resolvePath("firebase.dev.json"), "utf8"));
     Object.assign(config.emulators, {
-        auth: { host: BIND_HOST, port: ports.auth },
-        firestore: { host: BIND_HOST, port: ports.firestore, websocketPort: ports.firestoreWebsocket },
-        functions: { host: BIND_HOST, port: ports.functions },
+        auth: { host: bindHost, port: ports.auth },
+        firestore: { host: bindHost, port: ports.firestore, websocketPort: ports.firestoreWebsocket },
+        functions: { host: bindHost, port: ports.functions },
         hub: { host: LOOPBACK_HOST, port: ports.hub },
         logging: { host: LOOPBACK_HOST, port: ports.logging },
         eventarc: { host: LOOPBACK_HOST, port: ports.eventarc },
@@ -75,13 +74,13 @@ function waitUntilReady(emulatorProcess) {
 export async function startEmulators({ isParallel = false } = {}) {
     const { preview, ...emulatorPorts } = ports;
     await checkEmulatorPrerequisites();
-    await checkPortsAvailable(emulatorPorts, BIND_HOST);
+    await checkPortsAvailable(emulatorPorts, bindHost);
     await rm(STATE_DIRECTORY, { recursive: true, force: true });
     const mediaDirectory = path.join(STATE_DIRECTORY, "media");
     await mkdir(mediaDirectory, { recursive: true });
 
     const mediaServer = await startMediaServer({
-        host: BIND_HOST,
+        host: bindHost,
         port: ports.media,
         directory: mediaDirectory,
     });

@@ -10,6 +10,7 @@ async function requestEmulator(method, port, path) {
     if (!response.ok) {
         throw new Error(`${method} ${url} returned ${response.status}: ${await response.text()}`);
     }
+    return response;
 }
 
 /** Deletes every document and account of the project that `connectAdminSdk` selected. */
@@ -27,4 +28,11 @@ export async function runWithoutTriggers(action) {
     } finally {
         await requestEmulator("PUT", ports.hub, "/functions/enableBackgroundTriggers");
     }
+}
+
+/** Returns the composite and collection-group indexes that the project's queries have needed. */
+export async function readIndexUsage(projectId) {
+    const path = `/emulator/v1/projects/${projectId}:indexUsage?database=projects/${projectId}/databases/(default)`;
+    const { reports = [] } = await (await requestEmulator("GET", ports.firestore, path)).json();
+    return reports;
 }
