@@ -12,7 +12,10 @@ const HAS_HERMES_COMPILER = process.platform !== "linux" || process.arch === "x6
 
 function findBundlePath(platform) {
     const directory = resolvePath("dist/_expo/static/js", platform);
-    return path.join(directory, readdirSync(directory).find((fileName) => !fileName.endsWith(".map")));
+    return path.join(
+        directory,
+        readdirSync(directory).find((fileName) => !fileName.endsWith(".map")),
+    );
 }
 
 function checkBundleSources(bundlePath) {
@@ -38,6 +41,8 @@ await runCommand(async () => {
         const bundlePath = findBundlePath(platform);
         checkBundleSources(bundlePath);
         const megabytes = (statSync(bundlePath).size / 1e6).toFixed(2);
-        console.log(`${platform}: ${megabytes} MB, nothing from dev/ (${path.relative(resolvePath(), bundlePath)})`);
+        console.log(
+            `${platform}: ${megabytes} MB, nothing from dev/ (${path.relative(resolvePath(), bundlePath)})`,
+        );
     }
 });

@@ -1,6 +1,6 @@
 import "./support/lanHost.js";
 import { parseArgs } from "node:util";
-import { MINUTE } from "@spinward/domain";
+import { MINUTE_MS } from "@spinward/domain";
 import QRCode from "qrcode";
 import { connectAdminSdk } from "../dev/connectAdminSdk.js";
 import { createServerServices } from "../dev/createServerServices.js";
@@ -37,13 +37,15 @@ async function startExpo() {
     expoProcess.stdout.pipe(process.stdout);
     expoProcess.stderr.pipe(process.stderr);
     expoProcess.then(() => failCommand(new CommandError("Expo exited.")));
-    await waitUntil(() => fetch(`${PREVIEW_URL}/status`).catch(() => null), { timeoutMilliseconds: 5 * MINUTE });
+    await waitUntil(() => fetch(`${PREVIEW_URL}/status`).catch(() => null), {
+        timeoutMilliseconds: 5 * MINUTE_MS,
+    });
 }
 
 /** The Functions emulator ignores `onSchedule`, so this process runs the clean-up. */
 function scheduleCleanup() {
     const services = createServerServices();
-    setInterval(() => runScheduledCleanup(Date.now(), services).catch(console.error), MINUTE);
+    setInterval(() => runScheduledCleanup(Date.now(), services).catch(console.error), MINUTE_MS);
 }
 
 async function startBackend() {
@@ -62,7 +64,11 @@ async function printInstructions() {
     const emailWidth = Math.max(...TEST_LOGINS.map(({ email }) => email.length));
     const lines = [
         "",
-        await QRCode.toString(phoneUrl, { type: "utf8", margin: 2, color: { dark: "#ffffff", light: "#000000" } }),
+        await QRCode.toString(phoneUrl, {
+            type: "utf8",
+            margin: 2,
+            color: { dark: "#ffffff", light: "#000000" },
+        }),
         "Spinward is ready.",
         "",
         `Phone:    ${phoneUrl}`,
@@ -72,7 +78,10 @@ async function printInstructions() {
         `Logs:     ${EMULATOR_LOG_PATH}`,
         "",
         "Test logins:",
-        ...TEST_LOGINS.map(({ email, password, description }) => `  ${email.padEnd(emailWidth)}  ${password}  ${description}`),
+        ...TEST_LOGINS.map(
+            ({ email, password, description }) =>
+                `  ${email.padEnd(emailWidth)}  ${password}  ${description}`,
+        ),
         "",
         "Press Ctrl-C to stop. The data is discarded.",
     ];

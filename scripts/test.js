@@ -29,10 +29,14 @@ async function runTestRunner(command, commandArguments, countResults) {
 
 function runJest() {
     const workerCount = Math.min(availableParallelism(), MAX_WORKER_COUNT);
-    return runTestRunner("jest", [`--maxWorkers=${workerCount}`, "--json", `--outputFile=${REPORT_PATH}`], (report) => ({
-        passedCount: report.numPassedTests,
-        failedCount: report.numFailedTests + report.numRuntimeErrorTestSuites,
-    }));
+    return runTestRunner(
+        "jest",
+        [`--maxWorkers=${workerCount}`, "--json", `--outputFile=${REPORT_PATH}`],
+        (report) => ({
+            passedCount: report.numPassedTests,
+            failedCount: report.numFailedTests + report.numRuntimeErrorTestSuites,
+        }),
+    );
 }
 
 function runPlaywright() {

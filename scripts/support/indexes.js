@@ -5,7 +5,8 @@ export function parseReportedIndex({ name, queryScope, fields }) {
     const [lastField, documentIdField] = fields.slice(-2);
     // Firestore appends the document ID to every index, in the direction of the last field.
     const isDocumentIdImplied =
-        documentIdField?.fieldPath === DOCUMENT_ID_FIELD && documentIdField.order === (lastField.order ?? "ASCENDING");
+        documentIdField?.fieldPath === DOCUMENT_ID_FIELD &&
+        documentIdField.order === (lastField.order ?? "ASCENDING");
     return {
         collectionGroup: /collectionGroups\/([^/]+)/.exec(name)[1],
         queryScope,
@@ -15,13 +16,20 @@ export function parseReportedIndex({ name, queryScope, fields }) {
 
 /** Returns one line that identifies an index, such as "posts (COLLECTION): city ASCENDING, createdAt DESCENDING". */
 export function formatIndex({ collectionGroup, queryScope, fields }) {
-    const fieldList = fields.map(({ fieldPath, order, arrayConfig }) => `${fieldPath} ${order ?? arrayConfig}`);
+    const fieldList = fields.map(
+        ({ fieldPath, order, arrayConfig }) => `${fieldPath} ${order ?? arrayConfig}`,
+    );
     return `${collectionGroup} (${queryScope}): ${fieldList.join(", ")}`;
 }
 
 function listDeclaredIndexes({ indexes, fieldOverrides }) {
-    const singleFieldIndexes = fieldOverrides.flatMap(({ collectionGroup, fieldPath, indexes: fieldIndexes }) =>
-        fieldIndexes.map(({ queryScope, ...mode }) => ({ collectionGroup, queryScope, fields: [{ fieldPath, ...mode }] })),
+    const singleFieldIndexes = fieldOverrides.flatMap(
+        ({ collectionGroup, fieldPath, indexes: fieldIndexes }) =>
+            fieldIndexes.map(({ queryScope, ...mode }) => ({
+                collectionGroup,
+                queryScope,
+                fields: [{ fieldPath, ...mode }],
+            })),
     );
     return [...indexes, ...singleFieldIndexes];
 }
@@ -29,5 +37,7 @@ function listDeclaredIndexes({ indexes, fieldOverrides }) {
 /** Returns the formatted indexes in `requiredIndexes` that the content of firestore.indexes.json lacks. */
 export function findMissingIndexes(requiredIndexes, indexConfig) {
     const declaredIndexes = new Set(listDeclaredIndexes(indexConfig).map(formatIndex));
-    return [...new Set(requiredIndexes.map(formatIndex))].filter((index) => !declaredIndexes.has(index)).sort();
+    return [...new Set(requiredIndexes.map(formatIndex))]
+        .filter((index) => !declaredIndexes.has(index))
+        .sort();
 }

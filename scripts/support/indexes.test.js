@@ -2,7 +2,11 @@ import { findMissingIndexes, parseReportedIndex } from "./indexes.js";
 
 const CITY_FIELD = { fieldPath: "city", order: "ASCENDING" };
 const NEWEST_FIRST_FIELD = { fieldPath: "createdAt", order: "DESCENDING" };
-const FEED_INDEX = { collectionGroup: "posts", queryScope: "COLLECTION", fields: [CITY_FIELD, NEWEST_FIRST_FIELD] };
+const FEED_INDEX = {
+    collectionGroup: "posts",
+    queryScope: "COLLECTION",
+    fields: [CITY_FIELD, NEWEST_FIRST_FIELD],
+};
 const CITY_GROUP_INDEX = { collectionGroup: "posts", queryScope: "COLLECTION_GROUP", fields: [CITY_FIELD] };
 
 function buildReportedIndex(documentIdOrder) {
@@ -35,9 +39,16 @@ test.each([
     ["COLLECTION_GROUP", 0],
     ["COLLECTION", 1],
 ])("a field override of scope %s leaves %i collection-group indexes missing", (queryScope, expectedCount) => {
-    const fieldOverride = { collectionGroup: "posts", fieldPath: "city", indexes: [{ queryScope, order: "ASCENDING" }] };
+    const fieldOverride = {
+        collectionGroup: "posts",
+        fieldPath: "city",
+        indexes: [{ queryScope, order: "ASCENDING" }],
+    };
 
-    const missingIndexes = findMissingIndexes([CITY_GROUP_INDEX], { indexes: [], fieldOverrides: [fieldOverride] });
+    const missingIndexes = findMissingIndexes([CITY_GROUP_INDEX], {
+        indexes: [],
+        fieldOverrides: [fieldOverride],
+    });
 
     expect(missingIndexes).toHaveLength(expectedCount);
 });

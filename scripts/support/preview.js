@@ -14,7 +14,10 @@ const SOURCE_DIRECTORIES = ["src", "assets", "functions/domain", "dev"];
 const CONFIG_FILES = ["app.config.js", "babel.config.cjs", "package-lock.json"];
 
 function hashSources() {
-    const filePaths = [...SOURCE_DIRECTORIES.flatMap(listSourceFiles), ...CONFIG_FILES.map((name) => resolvePath(name))];
+    const filePaths = [
+        ...SOURCE_DIRECTORIES.flatMap(listSourceFiles),
+        ...CONFIG_FILES.map((name) => resolvePath(name)),
+    ];
     const hash = createHash("sha256");
     filePaths.forEach((filePath) => hash.update(filePath).update(readFileSync(filePath)));
     return hash.digest("hex");

@@ -21,10 +21,17 @@ async function takeStableScreenshot(page) {
 }
 
 async function findSeriousViolations(page) {
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ["violations"] }).analyze();
+    const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .options({ resultTypes: ["violations"] })
+        .analyze();
     return violations
         .filter(({ impact }) => ["serious", "critical"].includes(impact))
-        .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.replace(/ (class|style)="[^"]*"/g, "")}`));
+        .flatMap(({ id, nodes }) =>
+            nodes.map(
+                (node) => `${id}: ${node.failureSummary} ${node.html.replace(/ (class|style)="[^"]*"/g, "")}`,
+            ),
+        );
 }
 
 /** Saves the page at both phone sizes, and fails the test at its end for each serious axe finding. */

@@ -48,7 +48,9 @@ export async function failBackend(page) {
             return route.abort();
         }
         // Reads share one stream. The rules deny each new target once it names an unknown collection.
-        const postData = request.postData()?.replace(/(collectionId%22%3A%22|%2Fdocuments%2F)/g, "$1unknown-");
+        const postData = request
+            .postData()
+            ?.replace(/(collectionId%22%3A%22|%2Fdocuments%2F)/g, "$1unknown-");
         return route.fallback({ postData });
     });
     return () => {
