@@ -1,6 +1,8 @@
+import { emptyRequestSchema } from "@spinward/domain";
 import { onSchedule } from "firebase-functions/scheduler";
 
 import { AREAS } from "./areas.js";
+import { defineCallable } from "./core/defineCallable.js";
 import { REGION } from "./core/region.js";
 import { runScheduledCleanup } from "./runScheduledCleanup.js";
 
@@ -15,5 +17,10 @@ export function createFunctions(services) {
         },
         () => runScheduledCleanup(Date.now(), services),
     );
-    return Object.assign({ scheduledCleanup }, ...AREAS.map((area) => area.createFunctions(services)));
+    // Every callable returns serverTime; this one exists so that the app can ask at launch.
+    const getServerTime = defineCallable({ schema: emptyRequestSchema, access: "signedIn" }, () => ({}));
+    return Object.assign(
+        { scheduledCleanup, getServerTime },
+        ...AREAS.map((area) => area.createFunctions(services)),
+    );
 }
