@@ -1,0 +1,81 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { DAY_MS, SECOND_MS } from "@spinward/domain";
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { QueryClient } from "@tanstack/react-query";
+import { persistQueryClient } from "@tanstack/react-query-persist-client";
+
+import { getUserStorageKey } from "../../services/userStorage.js";
+
+const CACHE_LIFETIME_MS = 7 * DAY_MS;
+const STALE_TIME_MS = 15 * SECOND_MS;
+// Android reads at most 2 MB from one AsyncStorage entry, and a Chinese character takes 3 bytes.
+const MAX_PERSISTED_LENGTH = 600000;
+
+export function createQueryClient() {
+    return new QueryClient({
+        defaultOptions: { queries: { gcTime: CACHE_LIFETIME_MS, staleTime: STALE_TIME_MS, retry: false } },
+    });
+}
+
+/** Keeps a list's first page and drops the last error, so the query is restored as loaded but stale. */
+function compactQuery(query) {
+    const { data } = query.state;
+    const firstPageData = data?.pages ? { pages: data.pages.slice(0, 1), pageParams: [null] } : data;
+    const state = {
+        ...query.state,
+        data: firstPageData,
+        status: "success",
+        error: null,
+        isInvalidated: true,
+    };
+    return { ...query, state };
+}
+
+/** Serialises the most recently updated queries that fit into one AsyncStorage entry. */
+export function serializeCache(cache) {
+    const candidates = cache.clientState.queries
+        .map(compactQuery)
+        .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+    const queries = [];
+    let totalLength = 0;
+    for (const query of candidates) {
+        totalLength += JSON.stringify(query).length;
+        if (totalLength > MAX_PERSISTED_LENGTH) {
+            break;
+        }
+        queries.push(query);
+    }
+    return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
+}
+
+/**
+ * Restores a user's cached queries, then keeps saving those marked `persist`.
+ *
+ * @returns {{ restored: Promise<void>, stop: Function }}
+ */
+export function startQueryPersistence(queryClient, userId) {
+    let isStopped = false;
+    const storage = {
+        getItem: (key) => AsyncStorage.getItem(key),
+        // Saving is throttled, so a last write could otherwise land after sign-out has cleared the storage.
+        setItem: (key, value) => (isStopped ? undefined : AsyncStorage.setItem(key, value)),
+        removeItem: (key) => AsyncStorage.removeItem(key),
+    };
+    const key = getUserStorageKey(userId, "queries");
+    const [unsubscribe, restored] = persistQueryClient({
+        queryClient,
+        persister: createAsyncStoragePersister({ storage, key, serialize: serializeCache }),
+        maxAge: CACHE_LIFETIME_MS,
+        dehydrateOptions: {
+            shouldDehydrateMutation: () => false,
+            shouldDehydrateQuery: (query) => query.meta?.persist === true && query.state.data !== undefined,
+        },
+    });
+
+    function stop() {
+        isStopped = true;
+        unsubscribe();
+    }
+
+    return { restored, stop };
+}

@@ -1,0 +1,72 @@
+import { MINUTE_MS } from "@spinward/domain";
+import { useIsMutating, useQueryClient } from "@tanstack/react-query";
+import { signOut } from "firebase/auth";
+import { useEffect, useState } from "react";
+
+import { useServices } from "../context/services.js";
+import { clearUserStorage } from "../services/userStorage.js";
+import { useAction } from "./core/actions.js";
+import { callFunction } from "./core/callFunction.js";
+import { startQueryPersistence } from "./core/queryClient.js";
+import { useServerQuery } from "./core/serverQueries.js";
+import { watchSession } from "./watchSession.js";
+
+/** While an action with this `mutationKey` runs, the sign-in screens stay mounted. */
+export const AUTHENTICATION_MUTATION_KEY = ["authentication"];
+
+/** Returns the current session, or null before the first one is known. Keeps the caches to one user. */
+export function useSessionState() {
+    const services = useServices();
+    const queryClient = useQueryClient();
+    const [session, setSession] = useState(null);
+
+    useEffect(() => {
+        let userId = null;
+        let persistence = null;
+
+        async function handleSession(nextSession) {
+            if (nextSession.userId !== userId) {
+                if (userId) {
+                    persistence.stop();
+                    queryClient.getQueryCache().clear();
+                    clearUserStorage(userId);
+                }
+                userId = nextSession.userId;
+                persistence = userId ? startQueryPersistence(queryClient, userId) : null;
+            }
+            // Screens mount after the restore, so that their first render has the cached rows.
+            // An unreadable cache is removed by the persister, and the lists load from the server.
+            await persistence?.restored.catch(() => {});
+            if (nextSession.userId === userId) {
+                setSession(nextSession);
+            }
+        }
+
+        const stopWatchingSession = watchSession(services, handleSession);
+        return () => {
+            stopWatchingSession();
+            persistence?.stop();
+            queryClient.clear();
+        };
+    }, [services, queryClient]);
+
+    return session;
+}
+
+export function useIsAuthenticating() {
+    return useIsMutating({ mutationKey: AUTHENTICATION_MUTATION_KEY }) > 0;
+}
+
+/** Signs out, also offline. The keychain and the user's caches are cleared in response. */
+export function useSignOut() {
+    return useAction((_, { firebase }) => signOut(firebase.auth));
+}
+
+/** Sets the server clock at launch and on return to the foreground, before any other call has done so. */
+export function useServerClockSync() {
+    useServerQuery({
+        queryKey: ["serverTime"],
+        read: (firebase) => callFunction(firebase, "getServerTime"),
+        staleTime: 10 * MINUTE_MS,
+    });
+}
