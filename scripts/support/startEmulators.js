@@ -53,14 +53,13 @@ async function createEnvironment() {
 }
 
 function waitUntilReady(emulatorProcess) {
-    return new Promise((resolve, reject) => {
+    return new Promise((resolve) => {
         createInterface({ input: emulatorProcess.all }).on("line", (line) => {
             appendFileSync(EMULATOR_LOG_PATH, `${line}\n`);
             if (line.includes(READY_LINE)) {
                 resolve();
             } else if (line.includes(LOAD_FAILURE_LINE)) {
                 console.error(`dev/functions/index.js failed to load. See ${EMULATOR_LOG_PATH}`);
-                reject(new CommandError(line));
             }
         });
     });
@@ -76,14 +75,9 @@ export async function startEmulators({ isParallel = false } = {}) {
     await checkEmulatorPrerequisites();
     await checkPortsAvailable(emulatorPorts, bindHost);
     await rm(STATE_DIRECTORY, { recursive: true, force: true });
-    const mediaDirectory = path.join(STATE_DIRECTORY, "media");
-    await mkdir(mediaDirectory, { recursive: true });
+    await mkdir(STATE_DIRECTORY, { recursive: true });
 
-    const mediaServer = await startMediaServer({
-        host: bindHost,
-        port: ports.media,
-        directory: mediaDirectory,
-    });
+    const mediaServer = await startMediaServer({ host: bindHost, port: ports.media });
     registerCleanup(() => mediaServer.close());
 
     const emulatorProcess = startProcess(

@@ -3,24 +3,24 @@ import { listSourceFiles } from "./listSourceFiles.js";
 import { resolvePath } from "./paths.js";
 
 const POLL_INTERVAL_MILLISECONDS = 2000;
-const ENTRY_PATH = resolvePath("dev/functions/index.js");
+const WATCHED_PATH = resolvePath("dev/functions/package.json");
 
 function getLatestModificationTime() {
     const modificationTimes = ["functions", "dev"]
         .flatMap(listSourceFiles)
-        .filter((filePath) => filePath !== ENTRY_PATH)
+        .filter((filePath) => filePath !== WATCHED_PATH)
         .map((filePath) => statSync(filePath, { throwIfNoEntry: false })?.mtimeMs ?? 0);
     return Math.max(...modificationTimes);
 }
 
-/** The Functions emulator watches only dev/functions, so touch its entry when an imported file changes. */
+/** The Functions emulator watches only dev/functions, so touch a file there when an imported file changes. */
 export function watchFunctionSources() {
     let previousTime = getLatestModificationTime();
     setInterval(() => {
         const latestTime = getLatestModificationTime();
         if (latestTime !== previousTime) {
             previousTime = latestTime;
-            utimesSync(ENTRY_PATH, new Date(), new Date());
+            utimesSync(WATCHED_PATH, new Date(), new Date());
         }
     }, POLL_INTERVAL_MILLISECONDS);
 }
