@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { citySchema } from "../common/cities.js";
 import { codeSchema, normalizeCode } from "../common/codes.js";
-import { createTextSchema } from "../common/text.js";
+import { createPublicTextSchema } from "../moderation/abusiveWords.js";
 
 export const NICKNAME_MAX_LENGTH = 16;
 export const PASSWORD_MIN_LENGTH = 8;
@@ -11,6 +11,7 @@ export const DELETION_CONFIRMATION = "DELETE";
 const NICKNAME_MIN_LENGTH = 2;
 const PASSWORD_MAX_LENGTH = 128;
 const EMAIL_MAX_LENGTH = 254;
+const PROVIDER_TEXT_MAX_LENGTH = 8192;
 
 const emailSchema = z
     .string("email-required")
@@ -45,7 +46,7 @@ export const loginSchema = z.object({
 export const passwordResetSchema = z.object({ email: emailSchema });
 
 export const profileEditSchema = z.object({
-    nickname: createTextSchema({ minLength: NICKNAME_MIN_LENGTH, maxLength: NICKNAME_MAX_LENGTH }),
+    nickname: createPublicTextSchema({ minLength: NICKNAME_MIN_LENGTH, maxLength: NICKNAME_MAX_LENGTH }),
     homeCity: citySchema,
 });
 
@@ -62,6 +63,15 @@ export const registrationSchema = profileSetupSchema.extend({
 export const accountDeletionSchema = z.object({
     confirmation: z
         .string("deletion-unconfirmed")
-        .overwrite((text) => text.normalize("NFKC").trim().toUpperCase())
+        .overwrite((text) => text.normalize("NFKC").trim())
         .refine((text) => text === DELETION_CONFIRMATION, "deletion-unconfirmed"),
 });
+
+const providerTextSchema = z.string().min(1).max(PROVIDER_TEXT_MAX_LENGTH);
+const providerCodeSchema = z.object({ authorizationCode: providerTextSchema, nonce: providerTextSchema });
+
+/** What a provider's sheet returned. `nonce` is the value whose SHA-256 digest the app sent to the provider. */
+export const providerCredentialSchema = z.discriminatedUnion("provider", [
+    providerCodeSchema.extend({ provider: z.enum(["line", "google"]), codeVerifier: providerTextSchema }),
+    providerCodeSchema.extend({ provider: z.literal("apple"), identityToken: providerTextSchema }),
+]);

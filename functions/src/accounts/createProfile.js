@@ -11,27 +11,34 @@ function getAuthMethod(token) {
     return token.authMethod ?? token.firebase.sign_in_provider;
 }
 
+function refuseTombstone(profile) {
+    if (profile.get("deletedAt")) {
+        throw createRefusal("account-deleted", "The caller's profile is a tombstone.");
+    }
+}
+
 /** Creates the caller's profile, account and invite code. A repeated call leaves them as they are. */
 export async function createProfile({ data, userId, token, now }) {
-    const { nickname, homeCity, inviteCode: friendCode } = data;
-    const inviterId =
-        friendCode && (await resolveCode({ code: friendCode, expectedKind: "invite", userId, now }));
+    const { nickname, homeCity, inviteCode: inviterCode } = data;
+    const profileReference = getProfileReference(userId);
+
+    let inviterId = null;
+    if (inviterCode) {
+        // Looking up a code writes a rate-limit document, which a deleted user must not leave behind.
+        refuseTombstone(await profileReference.get());
+        inviterId = await resolveCode({ code: inviterCode, expectedKind: "invite", userId, now });
+    }
 
     await getFirestore().runTransaction(async (transaction) => {
-        const profile = await transaction.get(getProfileReference(userId));
-        if (profile.get("deletedAt")) {
-            throw createRefusal("account-deleted", "The caller's profile is a tombstone.");
-        }
+        const profile = await transaction.get(profileReference);
+        refuseTombstone(profile);
         if (profile.exists) {
             return;
-        }
-        if (inviterId && !(await transaction.get(getAccountReference(inviterId))).exists) {
-            throw createRefusal("code-unknown", "The owner of inviteCode has no active profile.");
         }
         const inviteCode = await findUnusedCode(transaction);
         const createdAt = Timestamp.fromMillis(now);
         writeCode(transaction, inviteCode, { kind: "invite", targetId: userId });
-        transaction.create(profile.ref, { ...buildInitialProfile({ nickname, homeCity }), createdAt });
+        transaction.create(profileReference, { ...buildInitialProfile({ nickname, homeCity }), createdAt });
         transaction.create(getAccountReference(userId), {
             ...buildInitialAccount({
                 email: token.email ?? null,

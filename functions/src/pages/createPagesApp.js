@@ -1,7 +1,17 @@
 import { Hono } from "hono";
 import { secureHeaders } from "hono/secure-headers";
 
+import { createAppLinkRoutes } from "./appLinkRoutes.js";
+import { createArticleRoutes, renderArticle } from "./articleRoutes.js";
+
 /** Builds the Hono app of every page that opens without the app. */
-export function createPagesApp() {
-    return new Hono({ strict: false }).use(secureHeaders());
+export function createPagesApp(services) {
+    return new Hono({ strict: false })
+        .use(secureHeaders())
+        .route("/", createArticleRoutes(services))
+        .route("/", createAppLinkRoutes(services))
+        .notFound((context) => {
+            context.status(404);
+            return renderArticle(context, { config: services.getConfig(), name: "notFound" });
+        });
 }
