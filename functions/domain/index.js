@@ -1,4 +1,5 @@
 export * from "./accounts/index.js";
+export * from "./artwork/index.js";
 export * from "./brackets/index.js";
 export * from "./challenges/index.js";
 export * from "./comments/index.js";

@@ -42,5 +42,5 @@ export function usePlayerName(userId) {
     if (profile === undefined) {
         return t("app.unknownPlayer");
     }
-    return profile === null ? t("app.deletedPlayer") : profile.nickname;
+    return profile === null ? t("common.deletedPlayer") : profile.nickname;
 }

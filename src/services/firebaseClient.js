@@ -1,5 +1,5 @@
 import { initializeApp } from "firebase/app";
-import { getReactNativePersistence, initializeAuth } from "firebase/auth";
+import { getReactNativePersistence, inMemoryPersistence, initializeAuth } from "firebase/auth";
 import { getFirestore } from "firebase/firestore";
 import { getFunctions } from "firebase/functions";
 
@@ -10,13 +10,20 @@ export function createKeychainPersistence(keychain) {
     return getReactNativePersistence(keychain);
 }
 
-/** Creates the Firebase service: the SDK handles that the data modules use. */
+/**
+ * Creates the Firebase service: the SDK handles that the data modules use. A sign-in runs on
+ * `signInClient`, which stores nothing, so an attempt that succeeds after its timeout has no effect.
+ */
 export function createFirebaseClient({ options, authPersistence }) {
     const app = initializeApp(options);
+    const signInApp = initializeApp(options, "signIn");
     return {
-        app,
         auth: initializeAuth(app, { persistence: authPersistence }),
         firestore: getFirestore(app),
         functions: getFunctions(app, FUNCTIONS_REGION),
+        signInClient: {
+            auth: initializeAuth(signInApp, { persistence: inMemoryPersistence }),
+            functions: getFunctions(signInApp, FUNCTIONS_REGION),
+        },
     };
 }

@@ -10,20 +10,25 @@ function getRateLimitReference(userId, name) {
 /**
  * Counts one action in the user's fixed window, or refuses it when the window is full.
  *
- * @param {object} limit `{ name, maxCount, windowMs, reason? }`. The refusal carries `minutes` until the window ends.
+ * @param {object} limit `{ name, maxCount, windowMs, reason?, restartsWindow? }`. With `restartsWindow`, the
+ *   window runs from the latest counted action. The refusal carries `minutes` until the window ends.
  * @returns {Promise<{ remainingCount: number, windowEndsAt: number }>}
  */
-export function consumeRateLimit(userId, { name, maxCount, windowMs, reason = "rate-limited" }, now) {
+export function consumeRateLimit(
+    userId,
+    { name, maxCount, windowMs, reason = "rate-limited", restartsWindow = false },
+    now,
+) {
     const reference = getRateLimitReference(userId, name);
     return getFirestore().runTransaction(async (transaction) => {
         const stored = parseSnapshot(await transaction.get(reference));
         const isWindowOpen = stored !== null && stored.deleteAt > now;
         const count = isWindowOpen ? stored.count + 1 : 1;
-        const windowEndsAt = isWindowOpen ? stored.deleteAt : now + windowMs;
         if (count > maxCount) {
-            const minutes = Math.ceil((windowEndsAt - now) / MINUTE_MS);
+            const minutes = Math.ceil((stored.deleteAt - now) / MINUTE_MS);
             throw createRefusal(reason, `Rate limit "${name}" allows ${maxCount} actions.`, { minutes });
         }
+        const windowEndsAt = isWindowOpen && !restartsWindow ? stored.deleteAt : now + windowMs;
         transaction.set(reference, { userId, count, deleteAt: Timestamp.fromMillis(windowEndsAt) });
         return { remainingCount: maxCount - count, windowEndsAt };
     });

@@ -1,0 +1,33 @@
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+import { browserSessionPersistence } from "firebase/auth";
+import { Platform } from "react-native";
+
+import App from "../src/App.jsx";
+import { createAppServices } from "./createAppServices.js";
+import { createFakeKeychain } from "./fakeKeychain.js";
+import { createFakeScanner } from "./fakeScanner.js";
+import { getPortsForPreviewPort, PROJECT_ID } from "./ports.js";
+
+/** The emulators run on the machine that served the app. */
+function getEmulatorAddress(previewUrl) {
+    const { hostname, port } = new URL(previewUrl);
+    return { host: hostname, ports: getPortsForPreviewPort(Number(port)), projectId: PROJECT_ID };
+}
+
+function createBrowserServices() {
+    return createAppServices({
+        ...getEmulatorAddress(window.location.href),
+        keychain: createFakeKeychain(),
+        authPersistence: browserSessionPersistence,
+        scanner: createFakeScanner(),
+    });
+}
+
+function createPhoneServices() {
+    return createAppServices(getEmulatorAddress(`http://${Constants.expoConfig.hostUri}`));
+}
+
+const services = Platform.OS === "web" ? createBrowserServices() : createPhoneServices();
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,33 @@
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+
+import App from "./src/App.jsx";
+import { createBilling } from "./src/services/billing.js";
+import { createCameraScanner } from "./src/services/cameraScanner.js";
+import { createFirebaseClient, createKeychainPersistence } from "./src/services/firebaseClient.js";
+import { createKeychain } from "./src/services/keychain.js";
+import { createMediaStore } from "./src/services/mediaStore.js";
+import { createPhotoLibrary } from "./src/services/photoLibrary.js";
+import { createPushService } from "./src/services/pushService.js";
+import { createSignInProviders } from "./src/services/signInProviders.js";
+
+const config = Constants.expoConfig.extra;
+const keychain = createKeychain();
+const firebase = createFirebaseClient({
+    options: config.firebase,
+    authPersistence: createKeychainPersistence(keychain),
+});
+
+const services = {
+    firebase,
+    keychain,
+    config,
+    scanner: createCameraScanner(),
+    photoLibrary: createPhotoLibrary(),
+    mediaStore: createMediaStore({ firebase }),
+    billing: createBilling(),
+    pushService: createPushService(),
+    signInProviders: createSignInProviders({ config }),
+};
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,3 @@
+export default function ScoreQueueProvider({ children }) {
+    return children;
+}

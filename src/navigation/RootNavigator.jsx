@@ -1,0 +1,55 @@
+import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { hideAsync as hideSplashScreen } from "expo-splash-screen";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { PaperProvider } from "react-native-paper";
+
+import { useServices } from "../context/services.js";
+import { useSession } from "../context/session.js";
+import { useIsAuthenticating } from "../data/session.js";
+import { navigationTheme, paperTheme } from "../theme/theme.js";
+import { createLinking } from "./linking.js";
+import { ROUTES_BY_STATUS } from "./routes.js";
+
+const Stack = createNativeStackNavigator();
+
+export default function RootNavigator() {
+    const { t } = useTranslation();
+    const { config } = useServices();
+    const { status } = useSession();
+    const isAuthenticating = useIsAuthenticating();
+    const navigation = useNavigationContainerRef();
+    const linking = useMemo(() => createLinking(config.publicPagesUrl), [config]);
+    const routes = ROUTES_BY_STATUS[isAuthenticating && status !== "ready" ? "signedOut" : status];
+
+    // A bracket opened from a link while signed out has no screen beneath it.
+    function handleUnhandledAction(action) {
+        if (action.type === "GO_BACK") {
+            navigation.reset({ routes: [{ name: routes[0].name }] });
+        }
+    }
+
+    return (
+        <NavigationContainer
+            ref={navigation}
+            theme={navigationTheme}
+            linking={linking}
+            documentTitle={{ formatter: () => t("common.appName") }}
+            onReady={hideSplashScreen}
+            onUnhandledAction={handleUnhandledAction}
+        >
+            {/* Sheets render at this provider, so it sits inside the container to let them navigate. */}
+            <PaperProvider theme={paperTheme}>
+                <Stack.Navigator
+                    screenOptions={{ headerShown: false }}
+                    UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+                >
+                    {routes.map(({ name, component, options }) => (
+                        <Stack.Screen key={name} name={name} component={component} options={options} />
+                    ))}
+                </Stack.Navigator>
+            </PaperProvider>
+        </NavigationContainer>
+    );
+}
