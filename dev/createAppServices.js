@@ -7,7 +7,7 @@ import { createFirebaseClient, createKeychainPersistence } from "../src/services
 import { createKeychain } from "../src/services/keychain.js";
 import { createMediaStore } from "../src/services/mediaStore.js";
 import { createPhotoLibrary } from "../src/services/photoLibrary.js";
-import { getDevConfig } from "./devConfig.js";
+import { FIREBASE_OPTIONS, getDevConfig } from "./devConfig.js";
 import { createFakeBilling } from "./fakeBilling.js";
 import { createFakePushService } from "./fakePush.js";
 import { createFakeSignInProviders } from "./fakeSignInProviders.js";
@@ -24,13 +24,12 @@ function connectEmulators(firebase, host, ports) {
 export function createAppServices({
     host,
     ports,
-    projectId,
     keychain = createKeychain(),
     authPersistence = createKeychainPersistence(keychain),
     scanner = createCameraScanner(),
 }) {
     const firebase = createFirebaseClient({
-        options: { projectId, apiKey: "fake-api-key" },
+        options: FIREBASE_OPTIONS,
         authPersistence,
     });
     connectEmulators(firebase, host, ports);
@@ -38,7 +37,7 @@ export function createAppServices({
         firebase,
         keychain,
         scanner,
-        config: getDevConfig({ host, ports, projectId }),
+        config: getDevConfig({ host, ports }),
         photoLibrary: createPhotoLibrary(),
         mediaStore: createMediaStore({ firebase }),
         billing: createFakeBilling(),

@@ -4,7 +4,6 @@ import { createFakeIdentityProviders } from "./fakeIdentityProviders.js";
 import { createFakeMediaStorage } from "./fakeMediaStore.js";
 import { createFakePushService } from "./fakePush.js";
 import { createFakeReceiptValidator } from "./fakeReceiptValidator.js";
-import { PROJECT_ID } from "./ports.js";
 
 /** Builds the stand-ins that the functions use in development and in tests. */
 export function createServerServices() {
@@ -13,7 +12,7 @@ export function createServerServices() {
         receiptValidator: createFakeReceiptValidator(),
         pushService: createFakePushService(),
         identityProviders: createFakeIdentityProviders(),
-        getConfig: () => getDevConfig({ host, ports, projectId: PROJECT_ID }),
+        getConfig: () => getDevConfig({ host, ports }),
         secrets: { media: [], billing: [], identity: [] },
     };
 }

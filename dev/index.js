@@ -7,12 +7,12 @@ import App from "../src/App.jsx";
 import { createAppServices } from "./createAppServices.js";
 import { createFakeKeychain } from "./fakeKeychain.js";
 import { createFakeScanner } from "./fakeScanner.js";
-import { getPortsForPreviewPort, PROJECT_ID } from "./ports.js";
+import { getPortsForPreviewPort } from "./ports.js";
 
 /** The emulators run on the machine that served the app. */
 function getEmulatorAddress(previewUrl) {
     const { hostname, port } = new URL(previewUrl);
-    return { host: hostname, ports: getPortsForPreviewPort(Number(port)), projectId: PROJECT_ID };
+    return { host: hostname, ports: getPortsForPreviewPort(Number(port)) };
 }
 
 function createBrowserServices() {
