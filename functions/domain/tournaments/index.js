@@ -1,1 +1,2 @@
-export {};
+export * from "./entrants.js";
+export * from "./schemas.js";
