@@ -35,7 +35,9 @@ export function createTournament({
         ...buildEntry({ tournamentId, userId, tokens: startTokens, now: now + index * MINUTE_MS }),
         ...entryFields,
     }));
-    const entrantIds = entryDocuments.filter((entry) => entry.status === "active").map(({ userId }) => userId);
+    const entrantIds = entryDocuments
+        .filter((entry) => entry.status === "active")
+        .map(({ userId }) => userId);
 
     return getFirestore().runTransaction(async (transaction) => {
         const inviteCode = status === "draft" ? null : await findUnusedCode(transaction);
@@ -49,7 +51,9 @@ export function createTournament({
             memberIds: [...new Set([organiserId, ...entrantIds])],
             isOrganiserEntrant: entrantIds.includes(organiserId),
         });
-        entryDocuments.forEach((entry) => transaction.create(getEntryReference(tournamentId, entry.userId), entry));
+        entryDocuments.forEach((entry) =>
+            transaction.create(getEntryReference(tournamentId, entry.userId), entry),
+        );
         return { tournamentId, inviteCode };
     });
 }

@@ -20,7 +20,12 @@ export async function seedDiamonds({ players, now }) {
     for (const [index, { ageMs, ...fields }] of HISTORY.entries()) {
         await getFirestore().runTransaction(async (transaction) => {
             const account = await readAccount(transaction, userId);
-            appendLedgerEntry(transaction, account, { id: `seed-${index}`, userId, now: now - ageMs, ...fields });
+            appendLedgerEntry(transaction, account, {
+                id: `seed-${index}`,
+                userId,
+                now: now - ageMs,
+                ...fields,
+            });
         });
     }
 }

@@ -26,7 +26,12 @@ const AUTUMN_CUP_ROWS = [
 
 export async function seedTournaments({ players, now }) {
     function buildEntries(rows) {
-        return rows.map(([key, tokens, wins, losses]) => ({ userId: players[key].userId, tokens, wins, losses }));
+        return rows.map(([key, tokens, wins, losses]) => ({
+            userId: players[key].userId,
+            tokens,
+            wins,
+            losses,
+        }));
     }
 
     await createTournament({

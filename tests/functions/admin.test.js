@@ -10,7 +10,9 @@ import { readCollection, readDocument } from "../support/documents.js";
 
 /** The child inherits the emulator addresses from this process's environment. */
 function runScript(...scriptArguments) {
-    return promisify(execFile)(process.execPath, ["scripts/admin.js", ...scriptArguments], { env: process.env });
+    return promisify(execFile)(process.execPath, ["scripts/admin.js", ...scriptArguments], {
+        env: process.env,
+    });
 }
 
 function runAdmin(...commandArguments) {

@@ -13,8 +13,6 @@ import { expectDiamondBalance, readLedger } from "../support/diamonds.js";
 import { readCollection } from "../support/documents.js";
 import { expectRefusal } from "../support/expectRefusal.js";
 
-const CONTENTION_TIMEOUT_MS = 60_000;
-
 const { functions, services } = createBackend();
 
 function buildRequest({ userId }) {
@@ -49,14 +47,20 @@ test("publishing creates the item and consumes one charge", async () => {
     const itemId = await publishPaidItem(buildRequest(player));
 
     expect(await listItemIds(player)).toEqual([itemId]);
-    expect(await readLedger(player)).toMatchObject([{ delta: 3 }, { delta: -1, reason: "post", status: "consumed" }]);
+    expect(await readLedger(player)).toMatchObject([
+        { delta: 3 },
+        { delta: -1, reason: "post", status: "consumed" },
+    ]);
     await expectDiamondBalance(player, 2);
 });
 
 test("a balance below the price is refused without an item or a charge", async () => {
     const player = await createPlayer({ redDiamonds: 9 });
 
-    await expectRefusal(publishPaidItem({ ...buildRequest(player), reason: "tournament" }), "insufficient-diamonds");
+    await expectRefusal(
+        publishPaidItem({ ...buildRequest(player), reason: "tournament" }),
+        "insufficient-diamonds",
+    );
 
     expect(await listItemIds(player)).toEqual([]);
     await expectDiamondBalance(player, 9);
@@ -80,12 +84,15 @@ test("a double tap ends with one item and one charge", async () => {
     expect(secondId).toBe(firstId);
     expect(await listItemIds(player)).toEqual([firstId]);
     await expectDiamondBalance(player, 4);
-}, CONTENTION_TIMEOUT_MS);
+});
 
 test("of two requests racing for the last diamond, one publishes", async () => {
     const player = await createPlayer({ redDiamonds: 1 });
 
-    const results = await Promise.allSettled([publishPaidItem(buildRequest(player)), publishPaidItem(buildRequest(player))]);
+    const results = await Promise.allSettled([
+        publishPaidItem(buildRequest(player)),
+        publishPaidItem(buildRequest(player)),
+    ]);
 
     expect(results.map((result) => result.reason?.details.reason ?? "published").sort()).toEqual([
         "insufficient-diamonds",
@@ -93,12 +100,14 @@ test("of two requests racing for the last diamond, one publishes", async () => {
     ]);
     expect(await listItemIds(player)).toHaveLength(1);
     await expectDiamondBalance(player, 0);
-}, CONTENTION_TIMEOUT_MS);
+});
 
 test("a failure after the charge is refunded through a ledger entry", async () => {
     const player = await createPlayer({ redDiamonds: 1 });
 
-    await expect(publishPaidItem({ ...buildRequest(player), writeItem: failWrite })).rejects.toThrow("write failed");
+    await expect(publishPaidItem({ ...buildRequest(player), writeItem: failWrite })).rejects.toThrow(
+        "write failed",
+    );
 
     expect(await readLedger(player)).toMatchObject([
         { delta: 1 },

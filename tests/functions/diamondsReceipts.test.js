@@ -20,7 +20,9 @@ let settings;
 let buyer;
 
 const endpoints = {};
-const { callAs, services } = createBackend({ receiptValidator: createReceiptValidator(() => settings, endpoints) });
+const { callAs, services } = createBackend({
+    receiptValidator: createReceiptValidator(() => settings, endpoints),
+});
 
 function redeem(receipt, player = buyer) {
     return callAs(player, "redeemReceipt", receipt);
@@ -71,7 +73,10 @@ describe("App Store", () => {
 
         await redeem(receipt);
 
-        expect((await getPurchaseReference(receipt).get()).data()).toMatchObject({ diamondCount: 10, isTest: true });
+        expect((await getPurchaseReference(receipt).get()).data()).toMatchObject({
+            diamondCount: 10,
+            isTest: true,
+        });
     });
 
     test.each([
@@ -84,15 +89,24 @@ describe("App Store", () => {
         await expectDiamondBalance(buyer, 0);
     });
 
-    test.each(["404404", "not-a-number"])("the unknown transaction %s is invalid", async (storeTransactionId) => {
-        await expectRefusal(redeem({ store: "appStore", productId: "diamonds_10", storeTransactionId }), "receipt-invalid");
-    });
+    test.each(["404404", "not-a-number"])(
+        "the unknown transaction %s is invalid",
+        async (storeTransactionId) => {
+            await expectRefusal(
+                redeem({ store: "appStore", productId: "diamonds_10", storeTransactionId }),
+                "receipt-invalid",
+            );
+        },
+    );
 
     test("a credited transaction does not credit again under an ID with a leading zero", async () => {
         const receipt = await appStore.addPurchase();
         await redeem(receipt);
 
-        await expectRefusal(redeem({ ...receipt, storeTransactionId: `0${receipt.storeTransactionId}` }), "receipt-invalid");
+        await expectRefusal(
+            redeem({ ...receipt, storeTransactionId: `0${receipt.storeTransactionId}` }),
+            "receipt-invalid",
+        );
     });
 
     const issueOtherRoot = () => issueCertificate({ name: "Root", isAuthority: true });
@@ -123,9 +137,17 @@ describe("App Store", () => {
             (root) => ({ chain: issueAppleChain(root, { intermediate: { markerOid: null } }) }),
             /lacks its App Store extension/,
         ],
-        ["an expired leaf", (root) => ({ chain: issueAppleChain(root, { leaf: { lastYear: 2001 } }) }), /not valid at/],
+        [
+            "an expired leaf",
+            (root) => ({ chain: issueAppleChain(root, { leaf: { lastYear: 2001 } }) }),
+            /not valid at/,
+        ],
         ["a chain of two", (root) => ({ chain: issueAppleChain(root).slice(0, 2) }), /Expected 3/],
-        ["another key's signature", () => ({ signingKey: issueOtherRoot().privateKey }), /signature verification failed/],
+        [
+            "another key's signature",
+            () => ({ signingKey: issueOtherRoot().privateKey }),
+            /signature verification failed/,
+        ],
     ])("a response with %s credits nothing", async (_description, buildOptions, expectedMessage) => {
         const receipt = await appStore.addPurchase(buildOptions(appStore.root));
 
@@ -160,7 +182,9 @@ describe("App Store", () => {
     });
 
     test("a purchase with an account token is credited only to that account", async () => {
-        const receipt = await appStore.addPurchase({ appAccountToken: deriveAccountToken(buyer).toUpperCase() });
+        const receipt = await appStore.addPurchase({
+            appAccountToken: deriveAccountToken(buyer).toUpperCase(),
+        });
 
         await expectRefusal(redeem(receipt, await createPlayer()), "receipt-used");
         expect(await redeem(receipt)).toMatchObject({ diamondCount: 10 });
@@ -169,7 +193,9 @@ describe("App Store", () => {
 
 describe("Google Play", () => {
     test("a purchase is credited, then consumed", async () => {
-        const { receipt, purchase } = googlePlay.addPurchase({ obfuscatedExternalAccountId: deriveAccountToken(buyer) });
+        const { receipt, purchase } = googlePlay.addPurchase({
+            obfuscatedExternalAccountId: deriveAccountToken(buyer),
+        });
 
         await redeem(receipt);
 
@@ -254,7 +280,7 @@ describe("either store", () => {
         await Promise.all([redeem(receipt), redeem(receipt)]);
 
         await expectDiamondBalance(buyer, 30);
-    }, 60_000);
+    });
 
     test("a receipt that one account redeemed is refused to another", async () => {
         const receipt = await appStore.addPurchase();
@@ -285,10 +311,16 @@ describe("either store", () => {
     test.each(["appStore", "googlePlay"])("%s without a key reports itself unavailable", async (store) => {
         settings[store].privateKey = "";
 
-        await expectRefusal(redeem({ store, productId: "diamonds_10", storeTransactionId: "1" }), "store-unavailable");
+        await expectRefusal(
+            redeem({ store, productId: "diamonds_10", storeTransactionId: "1" }),
+            "store-unavailable",
+        );
     });
 
     test("a product outside the catalogue is refused", async () => {
-        await expectRefusal(redeem({ ...(await appStore.addPurchase()), productId: "diamonds_9999" }), "product-unknown");
+        await expectRefusal(
+            redeem({ ...(await appStore.addPurchase()), productId: "diamonds_9999" }),
+            "product-unknown",
+        );
     });
 });

@@ -1,5 +1,15 @@
 import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
-import { collection, deleteDoc, doc, getDoc, getDocs, query, setDoc, updateDoc, where } from "firebase/firestore";
+import {
+    collection,
+    deleteDoc,
+    doc,
+    getDoc,
+    getDocs,
+    query,
+    setDoc,
+    updateDoc,
+    where,
+} from "firebase/firestore";
 
 import { buildPlayerDocuments, setUpRules } from "../support/rules.js";
 
@@ -30,11 +40,23 @@ test.each(["other", null])("the ledger is closed to the reader %s", async (userI
 });
 
 test.each([
-    ["create a ledger entry", (database) => setDoc(doc(database, "diamondLedger/new"), { ...CHARGE, delta: 100 })],
-    ["make a charge refundable", (database) => updateDoc(doc(database, "diamondLedger/charge"), { status: "pending" })],
+    [
+        "create a ledger entry",
+        (database) => setDoc(doc(database, "diamondLedger/new"), { ...CHARGE, delta: 100 }),
+    ],
+    [
+        "make a charge refundable",
+        (database) => updateDoc(doc(database, "diamondLedger/charge"), { status: "pending" }),
+    ],
     ["delete a charge", (database) => deleteDoc(doc(database, "diamondLedger/charge"))],
-    ["change their balance", (database) => updateDoc(doc(database, "users/owner/private/account"), { redDiamonds: 100 })],
-    ["take a role", (database) => updateDoc(doc(database, "users/owner/private/account"), { roles: ["official"] })],
+    [
+        "change their balance",
+        (database) => updateDoc(doc(database, "users/owner/private/account"), { redDiamonds: 100 }),
+    ],
+    [
+        "take a role",
+        (database) => updateDoc(doc(database, "users/owner/private/account"), { roles: ["official"] }),
+    ],
     ["read a purchase record", (database) => getDoc(doc(database, "storePurchases/purchase"))],
     ["delete a purchase record", (database) => deleteDoc(doc(database, "storePurchases/purchase"))],
 ])("a player cannot %s", async (_description, sendRequest) => {

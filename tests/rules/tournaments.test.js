@@ -1,6 +1,17 @@
 import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
 import { TOURNAMENT_TEXT_LIMITS } from "@spinward/domain";
-import { collection, deleteDoc, doc, getDoc, getDocs, query, setDoc, Timestamp, updateDoc, where } from "firebase/firestore";
+import {
+    collection,
+    deleteDoc,
+    doc,
+    getDoc,
+    getDocs,
+    query,
+    setDoc,
+    Timestamp,
+    updateDoc,
+    where,
+} from "firebase/firestore";
 
 import { buildPlayerDocuments, setUpRules } from "../support/rules.js";
 
@@ -58,7 +69,9 @@ describe("editing", () => {
     test("the organiser edits the name, description, prizes and poster", async () => {
         const posterUrl = "https://media.example.com/organiser/poster.jpg";
 
-        await assertSucceeds(editAs("organiser", { name: "冬季盃", description: "A\nB", prizes: "Medal", posterUrl }));
+        await assertSucceeds(
+            editAs("organiser", { name: "冬季盃", description: "A\nB", prizes: "Medal", posterUrl }),
+        );
     });
 
     test.each(["entrant", null])("the non-organiser %s cannot edit", async (userId) => {
@@ -66,22 +79,27 @@ describe("editing", () => {
     });
 
     test("a suspended organiser cannot edit", async () => {
-        await writeDocuments(buildPlayerDocuments("organiser", { account: { suspendedAt: Timestamp.now() } }));
+        await writeDocuments(
+            buildPlayerDocuments("organiser", { account: { suspendedAt: Timestamp.now() } }),
+        );
 
         await assertFails(editAs("organiser", { name: "Renamed" }));
     });
 
-    test.each(Object.entries(TOURNAMENT_TEXT_LIMITS))("%s holds %i characters, as in the domain", async (field, limit) => {
-        await assertSucceeds(editAs("organiser", { [field]: "🏆".repeat(limit) }));
-        await assertFails(editAs("organiser", { [field]: "a".repeat(limit + 1) }));
-    });
-
-    test.each(["https://media.example.com/entrant/poster.jpg", "https://other.example.com/organiser/poster.jpg"])(
-        "the poster cannot be %s",
-        async (posterUrl) => {
-            await assertFails(editAs("organiser", { posterUrl }));
+    test.each(Object.entries(TOURNAMENT_TEXT_LIMITS))(
+        "%s holds %i characters, as in the domain",
+        async (field, limit) => {
+            await assertSucceeds(editAs("organiser", { [field]: "🏆".repeat(limit) }));
+            await assertFails(editAs("organiser", { [field]: "a".repeat(limit + 1) }));
         },
     );
+
+    test.each([
+        "https://media.example.com/entrant/poster.jpg",
+        "https://other.example.com/organiser/poster.jpg",
+    ])("the poster cannot be %s", async (posterUrl) => {
+        await assertFails(editAs("organiser", { posterUrl }));
+    });
 
     test.each([
         ["status", "finished"],

@@ -53,7 +53,9 @@ export function issueCertificate({ name, issuer, isAuthority = false, markerOid,
         encodeExtension(OIDS.basicConstraints, constraints),
         markerOid ? encodeExtension(markerOid, encode("null")) : [],
     );
-    const validity = ["20000101000000Z", `${lastYear}1231000000Z`].map((time) => encode("generalizedTime", time));
+    const validity = ["20000101000000Z", `${lastYear}1231000000Z`].map((time) =>
+        encode("generalizedTime", time),
+    );
     const body = encode(
         "sequence",
         encode("version", encode("integer", [2])),
@@ -66,6 +68,8 @@ export function issueCertificate({ name, issuer, isAuthority = false, markerOid,
         encode("extensions", extensions),
     );
     const signature = sign("sha256", body, issuer?.privateKey ?? privateKey);
-    const certificate = new X509Certificate(encode("sequence", body, algorithm, encode("bitString", [0], signature)));
+    const certificate = new X509Certificate(
+        encode("sequence", body, algorithm, encode("bitString", [0], signature)),
+    );
     return { name, privateKey, certificate };
 }

@@ -47,7 +47,12 @@ export function issueAppleChain(root, overrides = {}) {
 /** Serves Get Transaction Info for both environments. `forcedStatuses[environment]` replaces the answer. */
 export async function startFakeAppStore() {
     const keyPair = generateKeyPairSync("ec", { namedCurve: "P-256" });
-    const settings = { issuerId: "issuer", keyId: "KEY1", bundleId: APP_ID, privateKey: exportPrivateKey(keyPair) };
+    const settings = {
+        issuerId: "issuer",
+        keyId: "KEY1",
+        bundleId: APP_ID,
+        privateKey: exportPrivateKey(keyPair),
+    };
     const root = issueCertificate({ name: "Root", isAuthority: true });
     const signedTransactions = new Map();
     const forcedStatuses = {};
@@ -58,7 +63,11 @@ export async function startFakeAppStore() {
             keyPair.publicKey,
             { issuer: settings.issuerId, audience: "appstoreconnect-v1", typ: "JWT", algorithms: ["ES256"] },
         );
-        return protectedHeader.kid === settings.keyId && payload.bid === APP_ID && payload.exp - payload.iat <= 3600;
+        return (
+            protectedHeader.kid === settings.keyId &&
+            payload.bid === APP_ID &&
+            payload.exp - payload.iat <= 3600
+        );
     }
 
     const app = express().get("/:environment/inApps/v1/transactions/:id", async (request, response) => {
@@ -79,7 +88,11 @@ export async function startFakeAppStore() {
     const { url, close } = await listenOnLoopback(app);
 
     /** Records a purchase of 10 diamonds and returns its receipt. Further fields go into the signed payload. */
-    async function addPurchase({ chain = issueAppleChain(root), signingKey = chain[0].privateKey, ...fields } = {}) {
+    async function addPurchase({
+        chain = issueAppleChain(root),
+        signingKey = chain[0].privateKey,
+        ...fields
+    } = {}) {
         const transaction = {
             transactionId: String(2000000000000001 + signedTransactions.size),
             bundleId: APP_ID,
@@ -109,7 +122,11 @@ export async function startFakeAppStore() {
 /** Serves the token exchange and product purchases. `forcedStatuses.get` and `.consume` replace the answers. */
 export async function startFakeGooglePlay() {
     const keyPair = generateKeyPairSync("rsa", { modulusLength: 2048 });
-    const settings = { packageName: APP_ID, clientEmail: "billing@spinward.example", privateKey: exportPrivateKey(keyPair) };
+    const settings = {
+        packageName: APP_ID,
+        clientEmail: "billing@spinward.example",
+        privateKey: exportPrivateKey(keyPair),
+    };
     const purchases = new Map();
     const forcedStatuses = {};
     const app = express();
@@ -130,26 +147,35 @@ export async function startFakeGooglePlay() {
 
     app.post("/token", express.urlencoded(), async (request, response) => {
         const isValid = await isValidGrant(request.body).catch(() => false);
-        response.status(isValid ? 200 : 400).json(isValid ? { access_token: ACCESS_TOKEN } : { error: "invalid_grant" });
+        response
+            .status(isValid ? 200 : 400)
+            .json(isValid ? { access_token: ACCESS_TOKEN } : { error: "invalid_grant" });
     });
-    app.all(`/androidpublisher/v3/applications/${APP_ID}/purchases/products/:productId/tokens/:token`, (request, response) => {
-        const [token, operation = "get"] = request.params.token.split(":");
-        const purchase = purchases.get(token);
-        if (forcedStatuses[operation]) {
-            response.sendStatus(forcedStatuses[operation]);
-        } else if (request.get("Authorization") !== `Bearer ${ACCESS_TOKEN}`) {
-            response.sendStatus(401);
-        } else if (!purchase || request.params.productId !== "diamonds_30") {
-            response.sendStatus(400);
-        } else if (operation === "get") {
-            response.json(purchase);
-        } else if (request.method === "POST" && operation === "consume" && purchase.consumptionState === 0) {
-            Object.assign(purchase, { consumptionState: 1, acknowledgementState: 1 });
-            response.sendStatus(204);
-        } else {
-            response.sendStatus(400);
-        }
-    });
+    app.all(
+        `/androidpublisher/v3/applications/${APP_ID}/purchases/products/:productId/tokens/:token`,
+        (request, response) => {
+            const [token, operation = "get"] = request.params.token.split(":");
+            const purchase = purchases.get(token);
+            if (forcedStatuses[operation]) {
+                response.sendStatus(forcedStatuses[operation]);
+            } else if (request.get("Authorization") !== `Bearer ${ACCESS_TOKEN}`) {
+                response.sendStatus(401);
+            } else if (!purchase || request.params.productId !== "diamonds_30") {
+                response.sendStatus(400);
+            } else if (operation === "get") {
+                response.json(purchase);
+            } else if (
+                request.method === "POST" &&
+                operation === "consume" &&
+                purchase.consumptionState === 0
+            ) {
+                Object.assign(purchase, { consumptionState: 1, acknowledgementState: 1 });
+                response.sendStatus(204);
+            } else {
+                response.sendStatus(400);
+            }
+        },
+    );
 
     /** Records a purchase of 30 diamonds. The returned `purchase` is the store's own, changeable record. */
     function addPurchase(fields) {

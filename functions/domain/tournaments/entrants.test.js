@@ -40,7 +40,9 @@ test("a rank is one more than the number of strictly better entries", () => {
 
     fc.assert(
         fc.property(resultsArbitrary, (results) => {
-            for (const { tokens, wins, rank } of rankEntries(results.map((result) => buildEntry("x", result)))) {
+            for (const { tokens, wins, rank } of rankEntries(
+                results.map((result) => buildEntry("x", result)),
+            )) {
                 const betterResults = results.filter(
                     (other) => other.tokens > tokens || (other.tokens === tokens && other.wins > wins),
                 );

@@ -17,7 +17,9 @@ test.each([
     ["５００", 500],
     [" 1,000 ", 1000],
 ])("the starting tokens %p are read as %p", (typedText, expectedTokens) => {
-    expect(tournamentFormSchema.parse({ name: "Cup", startTokens: typedText }).startTokens).toBe(expectedTokens);
+    expect(tournamentFormSchema.parse({ name: "Cup", startTokens: typedText }).startTokens).toBe(
+        expectedTokens,
+    );
 });
 
 test.each([

@@ -101,5 +101,8 @@ export async function removeEntrant({ data: { tournamentId, entrantId }, userId 
     assertOrganiser(tournament, userId);
     assertOpen(tournament);
     // An organiser who stops playing can enter again.
-    await deactivateEntry(tournament, { userId: entrantId, status: entrantId === userId ? "left" : "removed" });
+    await deactivateEntry(tournament, {
+        userId: entrantId,
+        status: entrantId === userId ? "left" : "removed",
+    });
 }

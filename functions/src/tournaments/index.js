@@ -8,7 +8,12 @@ import {
 import { defineCallable } from "../core/defineCallable.js";
 import { joinTournament, leaveTournament, removeEntrant } from "./entries.js";
 import { eraseUserData } from "./eraseUserData.js";
-import { deleteTournamentDraft, finishTournament, publishTournament, saveTournamentDraft } from "./lifecycle.js";
+import {
+    deleteTournamentDraft,
+    finishTournament,
+    publishTournament,
+    saveTournamentDraft,
+} from "./lifecycle.js";
 
 export const tournamentsArea = {
     createFunctions: () => ({

@@ -36,7 +36,7 @@ export async function saveTournamentDraft({ data: { tournamentId, ...fields }, u
             assertDraft(draft);
         }
         if (fields.posterUrl !== null && fields.posterUrl !== draft?.posterUrl) {
-            await assertUsableImages(transaction, account.data(), [fields.posterUrl]);
+            await assertUsableImages(account.data(), [fields.posterUrl], transaction);
         }
         transaction.set(
             reference,
