@@ -31,17 +31,19 @@ export const CITY_CODES = Object.keys(CITY_NAMES);
 export const citySchema = z.enum(CITY_CODES, "city-required");
 
 function normalizeCityName(text) {
-    return text
-        .normalize("NFKC")
-        .toLowerCase()
-        .replace(/台/g, "臺")
-        .replace(/city|county|\s/g, "");
+    return text.normalize("NFKC").toLowerCase().replace(/台/g, "臺").replace(/\s/g, "");
+}
+
+/** Includes the official English name, such as "Taichung City", which the app shows without its suffix. */
+function listSearchableNames(code) {
+    const { en: englishName, "zh-TW": chineseName } = CITY_NAMES[code];
+    return [chineseName, `${englishName} ${chineseName.endsWith("市") ? "City" : "County"}`];
 }
 
 /** Returns the codes of the cities whose name in either language contains the search text. */
 export function searchCities(searchText) {
     const searchTerm = normalizeCityName(searchText);
     return CITY_CODES.filter((code) =>
-        Object.values(CITY_NAMES[code]).some((name) => normalizeCityName(name).includes(searchTerm)),
+        listSearchableNames(code).some((name) => normalizeCityName(name).includes(searchTerm)),
     );
 }
