@@ -10,8 +10,11 @@ const CONNECTING = { isLive: false, error: null };
 const LIVE = { isLive: true, error: null };
 const DISCONNECTED = { isLive: false, error: new RequestError("offline") };
 
-/** Mirrors a listener's server snapshots into the query cache, which outlives the listener. */
-function useListener({ queryKey, buildTarget, parse, persist = false, enabled = true }) {
+/**
+ * Listens to `buildTarget(firestore)` and stores `parse(snapshot)` of each server snapshot in the query
+ * cache, which outlives the listener.
+ */
+export function useListener({ queryKey, buildTarget, parse, persist = false, enabled = true }) {
     const { firebase } = useServices();
     const queryClient = useQueryClient();
     const { data, dataUpdatedAt } = useQuery({ queryKey, queryFn: skipToken, meta: { persist } });
