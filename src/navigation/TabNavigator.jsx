@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import ActiveMatchResumer from "../components/battle/ActiveMatchResumer.jsx";
 import TabBar from "../components/layout/TabBar.jsx";
-import TitleCelebration from "../components/me/TitleCelebration.jsx";
 import PushRegistration from "../components/notifications/PushRegistration.jsx";
 import PendingPurchaseRetry from "../components/shop/PendingPurchaseRetry.jsx";
 import { useServerClockSync } from "../data/session.js";
@@ -30,7 +29,6 @@ export default function TabNavigator() {
             <ActiveMatchResumer />
             <PendingPurchaseRetry />
             <PushRegistration />
-            <TitleCelebration />
         </>
     );
 }

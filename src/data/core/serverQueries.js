@@ -55,34 +55,49 @@ export function useServerQuery({ read, persist = false, ...options }) {
     return { data: result.data, ...describeQueryState(result) };
 }
 
-async function readPage(baseQuery, timeField, cursor) {
-    const constraints = [orderBy(timeField, "desc"), orderBy(documentId(), "desc"), limit(PAGE_SIZE)];
+/** A cursor is cached as JSON. A Timestamp keeps its nanoseconds, which epoch milliseconds would lose. */
+function encodeCursor(document, orderField) {
+    const value = document.get(orderField);
+    return value instanceof Timestamp
+        ? { id: document.id, time: value.toJSON() }
+        : { id: document.id, value };
+}
+
+async function readPage(baseQuery, { orderField, direction }, cursor) {
+    const constraints = [orderBy(orderField, direction), orderBy(documentId(), direction), limit(PAGE_SIZE)];
     if (cursor) {
-        constraints.push(startAfter(Timestamp.fromJSON(cursor.time), cursor.id));
+        constraints.push(startAfter(cursor.time ? Timestamp.fromJSON(cursor.time) : cursor.value, cursor.id));
     }
     const { docs } = await getDocsFromServer(query(baseQuery, ...constraints));
-    const lastDocument = docs[PAGE_SIZE - 1];
+    const isFullPage = docs.length === PAGE_SIZE;
     return {
         rows: docs.map(parseSnapshot),
-        nextCursor: lastDocument ? { time: lastDocument.get(timeField).toJSON(), id: lastDocument.id } : null,
+        nextCursor: isFullPage ? encodeCursor(docs[PAGE_SIZE - 1], orderField) : null,
     };
 }
 
 /**
- * Reads a list in pages of 20, newest first. Returns useServerQuery's state with `rows`, `hasNextPage`,
- * `fetchNextPage` and `isFetchingNextPage` in place of `data`.
+ * Reads a list in pages of 20, by default newest first. Returns useServerQuery's state with `rows`,
+ * `hasNextPage`, `fetchNextPage` and `isFetchingNextPage` in place of `data`.
  *
- * @param {object} options `buildQuery(firestore)` returns the filtered query without order or limit, and
- *   `timeField` names the Timestamp field that orders it. `persist` and the rest are as in useServerQuery.
+ * @param {object} options `buildQuery(firestore)` returns the filtered query without order or limit;
+ *   `orderField` and `direction` order it. `persist` and the rest are as in useServerQuery.
  */
-export function usePagedQuery({ buildQuery, timeField = "createdAt", persist = false, ...options }) {
+export function usePagedQuery({
+    buildQuery,
+    orderField = "createdAt",
+    direction = "desc",
+    maxPageCount = Infinity,
+    persist = false,
+    ...options
+}) {
     const { firebase } = useServices();
     const result = useInfiniteQuery({
         ...options,
         queryFn: ({ pageParam }) =>
-            runRequest(() => readPage(buildQuery(firebase.firestore), timeField, pageParam)),
+            runRequest(() => readPage(buildQuery(firebase.firestore), { orderField, direction }, pageParam)),
         initialPageParam: null,
-        getNextPageParam: (lastPage) => lastPage.nextCursor,
+        getNextPageParam: (lastPage, pages) => (pages.length < maxPageCount ? lastPage.nextCursor : null),
         meta: { persist },
     });
     const rows = useMemo(() => result.data?.pages.flatMap((page) => page.rows) ?? [], [result.data]);
