@@ -19,3 +19,19 @@ export function getChallengeStatus(challenge, now) {
         ACTIVE_CHALLENGE_STATUSES.includes(challenge.status) && now >= getChallengeExpiryTime(challenge);
     return hasExpired ? "expired" : challenge.status;
 }
+
+export function isChallengeActive(challenge, now) {
+    return ACTIVE_CHALLENGE_STATUSES.includes(getChallengeStatus(challenge, now));
+}
+
+/** Returns the reason code for which a user cannot accept a challenge at the time `now`, or null. */
+export function getAcceptRefusal(challenge, userId, now) {
+    if (challenge === null || challenge.hidden) {
+        return "challenge-removed";
+    }
+    if (challenge.authorId === userId) {
+        return "challenge-own";
+    }
+    const status = getChallengeStatus(challenge, now);
+    return status === "open" ? null : `challenge-${status}`;
+}

@@ -3,10 +3,14 @@ import { DataSet, englishDataset, englishRecommendedTransformers, RegExpMatcher 
 import { createTextSchema } from "../common/text.js";
 
 // These entries of the English list are also names or ordinary words, so they are left to reports.
-const AMBIGUOUS_ENGLISH_WORDS = ["cum", "dick", "negro", "piss", "prick", "sex", "tit", "turd"];
+const AMBIGUOUS_ENGLISH_WORDS = ["abo", "boob", "chink", "cum", "dick", "dyke", "hooker", "negro", "piss", "prick", "scat", "sex", "tit", "turd"];
 
-// Romanised names and hobby terms that contain an entry of the English list.
-const ALLOWED_ENGLISH_TERMS = ["shitou", "shitan", "shiti", "shitake", "fuku", "fuke", "cockpit", "cocktail"];
+// A word has at least two letters, so that "No. 455" and "A55" are not read as disguised spellings.
+const LATIN_WORDS = /[\p{Script=Latin}\d@$*]+(?:![\p{Script=Latin}]+)?/gu;
+const TWO_LETTERS = /\p{L}.*\p{L}/u;
+
+// Matches a stem's last letter and what follows it. Any other ending makes a different word, such as Shitou, Wankai or retardant.
+const ENGLISH_WORD_ENDING = /^(.)\1*(?:e|y|ed|er|ing?|ot|ist|hole|head|face|sucker|wit|tard|you|off)?s?\d*$/i;
 
 // A lookaround excludes the ordinary words that contain the term, such as 心智障礙 and 支援交通.
 const CHINESE_PATTERNS = [
@@ -26,25 +30,26 @@ const CHINESE_FILLERS = /[ *_~·.-]/g;
 let englishMatcher;
 
 function createEnglishMatcher() {
-    const { blacklistedTerms, whitelistedTerms } = new DataSet()
+    const dataSet = new DataSet()
         .addAll(englishDataset)
-        .removePhrasesIf(({ metadata }) => AMBIGUOUS_ENGLISH_WORDS.includes(metadata.originalWord))
-        .build();
-    return new RegExpMatcher({
-        blacklistedTerms,
-        whitelistedTerms: [...whitelistedTerms, ...ALLOWED_ENGLISH_TERMS],
-        ...englishRecommendedTransformers,
-    });
+        .removePhrasesIf(({ metadata }) => AMBIGUOUS_ENGLISH_WORDS.includes(metadata.originalWord));
+    return new RegExpMatcher({ ...dataSet.build(), ...englishRecommendedTransformers });
+}
+
+function isAbusiveEnglishWord(word) {
+    englishMatcher ??= createEnglishMatcher();
+    return (
+        TWO_LETTERS.test(word) &&
+        englishMatcher.getAllMatches(word).some(({ endIndex }) => ENGLISH_WORD_ENDING.test(word.slice(endIndex)))
+    );
 }
 
 /** Returns whether text contains a slur, an insult or a sexual term in English or Chinese. */
 export function containsAbusiveWords(text) {
-    englishMatcher ??= createEnglishMatcher();
     const halfWidthText = text.normalize("NFKC");
     const joinedText = halfWidthText.replace(CHINESE_FILLERS, "");
-    return (
-        CHINESE_PATTERNS.some((pattern) => pattern.test(joinedText)) || englishMatcher.hasMatch(halfWidthText)
-    );
+    const latinWords = new Set(halfWidthText.match(LATIN_WORDS));
+    return CHINESE_PATTERNS.some((pattern) => pattern.test(joinedText)) || [...latinWords].some(isAbusiveEnglishWord);
 }
 
 /** Like createTextSchema, for text that other players read: it also refuses abusive words. */

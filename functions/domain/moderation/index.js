@@ -1,1 +1,3 @@
 export * from "./abusiveWords.js";
+export * from "./reports.js";
+export * from "./writeLimits.js";
