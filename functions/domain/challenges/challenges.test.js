@@ -28,7 +28,9 @@ describe("challenge form", () => {
 
     test("reports every invalid field at once", () => {
         expect(getFormErrors({ mode: "scheduled", venue: " ", note: "陀".repeat(201) })).toEqual({
-            venue: "text-required", note: "text-too-long:200", scheduledAt: "schedule-required",
+            venue: "text-required",
+            note: "text-too-long:200",
+            scheduledAt: "schedule-required",
         });
     });
 
@@ -43,11 +45,14 @@ describe("challenge form", () => {
     test("accepts no time that is outside the server's 60 seconds of slack", () => {
         const offset = fc.integer({ min: 0, max: 20 * MINUTE_MS });
 
-        fc.assert(fc.property(offset, fc.nat(MINUTE_MS), (leadMs, elapsedMs) => {
-            const now = NOW + elapsedMs;
-            fc.pre(getScheduleRefusal(now + leadMs, now) === null);
-            expect(leadMs).toBeGreaterThan(14 * MINUTE_MS);
-        }), { seed: 1 });
+        fc.assert(
+            fc.property(offset, fc.nat(MINUTE_MS), (leadMs, elapsedMs) => {
+                const now = NOW + elapsedMs;
+                fc.pre(getScheduleRefusal(now + leadMs, now) === null);
+                expect(leadMs).toBeGreaterThan(14 * MINUTE_MS);
+            }),
+            { seed: 1 },
+        );
     });
 });
 
@@ -55,7 +60,11 @@ describe("getChallengeStatus", () => {
     test.each([
         ["an instant challenge 3 hours after its creation", {}, NOW + 3 * HOUR_MS],
         ["an accepted challenge", { status: "accepted" }, NOW + 3 * HOUR_MS],
-        ["a scheduled challenge 2 hours after its time", { mode: "scheduled", scheduledAt: NOW + DAY_MS }, NOW + DAY_MS + 2 * HOUR_MS],
+        [
+            "a scheduled challenge 2 hours after its time",
+            { mode: "scheduled", scheduledAt: NOW + DAY_MS },
+            NOW + DAY_MS + 2 * HOUR_MS,
+        ],
     ])("expires %s", (_description, fields, expiryTime) => {
         const challenge = buildStoredChallenge(fields);
 

@@ -45,9 +45,17 @@ export function createChallengeFormSchema(getNow) {
 /** Builds the document of a new challenge from the form's values, without its creation time. */
 export function buildChallenge({ authorId, mode, city, venue, note, scheduledAt }) {
     return {
-        authorId, mode, city, venue, note,
+        authorId,
+        mode,
+        city,
+        venue,
+        note,
         scheduledAt: mode === "scheduled" ? scheduledAt : null,
-        status: "open", acceptedById: null, matchId: null, commentCount: 0, hidden: false,
+        status: "open",
+        acceptedById: null,
+        matchId: null,
+        commentCount: 0,
+        hidden: false,
     };
 }
 

@@ -3,7 +3,22 @@ import { DataSet, englishDataset, englishRecommendedTransformers, RegExpMatcher 
 import { createTextSchema } from "../common/text.js";
 
 // These entries of the English list are also names or ordinary words, so they are left to reports.
-const AMBIGUOUS_ENGLISH_WORDS = ["abo", "boob", "chink", "cum", "dick", "dyke", "hooker", "negro", "piss", "prick", "scat", "sex", "tit", "turd"];
+const AMBIGUOUS_ENGLISH_WORDS = [
+    "abo",
+    "boob",
+    "chink",
+    "cum",
+    "dick",
+    "dyke",
+    "hooker",
+    "negro",
+    "piss",
+    "prick",
+    "scat",
+    "sex",
+    "tit",
+    "turd",
+];
 
 // A word has at least two letters, so that "No. 455" and "A55" are not read as disguised spellings.
 const LATIN_WORDS = /[\p{Script=Latin}\d@$*]+(?:![\p{Script=Latin}]+)?/gu;
@@ -40,7 +55,9 @@ function isAbusiveEnglishWord(word) {
     englishMatcher ??= createEnglishMatcher();
     return (
         TWO_LETTERS.test(word) &&
-        englishMatcher.getAllMatches(word).some(({ endIndex }) => ENGLISH_WORD_ENDING.test(word.slice(endIndex)))
+        englishMatcher
+            .getAllMatches(word)
+            .some(({ endIndex }) => ENGLISH_WORD_ENDING.test(word.slice(endIndex)))
     );
 }
 
@@ -49,7 +66,10 @@ export function containsAbusiveWords(text) {
     const halfWidthText = text.normalize("NFKC");
     const joinedText = halfWidthText.replace(CHINESE_FILLERS, "");
     const latinWords = new Set(halfWidthText.match(LATIN_WORDS));
-    return CHINESE_PATTERNS.some((pattern) => pattern.test(joinedText)) || [...latinWords].some(isAbusiveEnglishWord);
+    return (
+        CHINESE_PATTERNS.some((pattern) => pattern.test(joinedText)) ||
+        [...latinWords].some(isAbusiveEnglishWord)
+    );
 }
 
 /** Like createTextSchema, for text that other players read: it also refuses abusive words. */

@@ -1,3 +1,19 @@
+import { onDocumentWritten } from "firebase-functions/firestore";
+
+import { REGION } from "../core/region.js";
+import { defineAcceptChallenge, defineWithdrawFromChallenge } from "./acceptance.js";
+import { eraseUserChallenges, expireChallenges } from "./cleanup.js";
+import { handleChallengeWrite } from "./handleChallengeWrite.js";
+
 export const challengesArea = {
-    createFunctions: () => ({}),
+    createFunctions: (services) => ({
+        acceptChallenge: defineAcceptChallenge(),
+        withdrawFromChallenge: defineWithdrawFromChallenge(),
+        handleChallengeWrite: onDocumentWritten(
+            { document: "challenges/{challengeId}", region: REGION, retry: true },
+            (event) => handleChallengeWrite(event, services),
+        ),
+    }),
+    runCleanup: expireChallenges,
+    eraseUserData: eraseUserChallenges,
 };

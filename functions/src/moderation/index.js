@@ -1,3 +1,49 @@
+import { FieldValue } from "firebase-admin/firestore";
+import { onDocumentUpdated } from "firebase-functions/firestore";
+
+import { deleteQueryResults } from "../core/deleteQueryResults.js";
+import { REGION } from "../core/region.js";
+import { hideAbusiveContent, revertAbusiveEdit } from "./contentFilter.js";
+import { defineLiftSuspension, defineResolveReport } from "./decisions.js";
+import { defineListModerationQueue } from "./listModerationQueue.js";
+import { getBlocksCollection, getReportsCollection } from "./references.js";
+import { defineSubmitReport } from "./submitReport.js";
+import { TARGET_TYPES } from "./targets.js";
+
+function defineEditTrigger(targetType, handleEvent) {
+    const document = `${TARGET_TYPES[targetType].collection}/{targetId}`;
+    return onDocumentUpdated({ document, region: REGION, retry: true }, handleEvent);
+}
+
+function defineRevertTrigger(targetType) {
+    return defineEditTrigger(targetType, (event) => revertAbusiveEdit(targetType, event.data));
+}
+
+/** Reports that the user filed stay in the queue, without the user's ID. */
+async function eraseUserModerationData(userId) {
+    await deleteQueryResults(getBlocksCollection(userId));
+    await deleteQueryResults(getReportsCollection().where("authorId", "==", userId));
+    const filedReports = await getReportsCollection()
+        .where("reporterIds", "array-contains", userId)
+        .select()
+        .get();
+    await Promise.all(
+        filedReports.docs.map(({ ref }) => ref.update({ reporterIds: FieldValue.arrayRemove(userId) })),
+    );
+}
+
 export const moderationArea = {
-    createFunctions: () => ({}),
+    createFunctions: (services) => ({
+        submitReport: defineSubmitReport(),
+        listModerationQueue: defineListModerationQueue(),
+        resolveReport: defineResolveReport(services),
+        liftSuspension: defineLiftSuspension(services),
+        filterPostEdit: defineEditTrigger("post", (event) =>
+            hideAbusiveContent(services, { targetType: "post", targetId: event.params.targetId }, event),
+        ),
+        filterProfileEdit: defineRevertTrigger("user"),
+        filterTournamentEdit: defineRevertTrigger("tournament"),
+        filterBracketEdit: defineRevertTrigger("bracket"),
+    }),
+    eraseUserData: eraseUserModerationData,
 };

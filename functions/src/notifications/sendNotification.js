@@ -3,6 +3,7 @@ import { getFirestore, Timestamp } from "firebase-admin/firestore";
 import * as logger from "firebase-functions/logger";
 
 import { getAccountReference, getProfileReference } from "../core/references.js";
+import { getBlockReference } from "../moderation/references.js";
 
 const RETENTION_MS = 90 * DAY_MS;
 
@@ -27,14 +28,18 @@ function createNotification(userId, id, fields) {
 
 /**
  * Adds an entry to a user's notifications and hands it to the push service. `id` identifies the event, so
- * a repeated call does nothing. Call it after the transaction that caused it; a push failure is only logged.
+ * a repeated call does nothing. Nobody is told of their own action or a blocked player's.
+ * Call it after the transaction that caused it; a push failure is only logged.
  */
 export async function sendNotification(
     { pushService },
     { id, userId, type, actorId = null, targetType, targetId },
 ) {
     const fields = { type, actorId, targetType, targetId };
-    if (actorId === userId || !(await createNotification(userId, id, fields))) {
+    if (actorId === userId || (actorId && (await getBlockReference(userId, actorId).get()).exists)) {
+        return;
+    }
+    if (!(await createNotification(userId, id, fields))) {
         return;
     }
     try {

@@ -1,0 +1,52 @@
+import { listModerationQueueRequestSchema, parseSnapshot } from "@spinward/domain";
+import { FieldPath, getFirestore, Timestamp } from "firebase-admin/firestore";
+
+import { getAccountReference } from "../core/references.js";
+import { defineModeratorCallable } from "./defineModeratorCallable.js";
+import { getReportsCollection } from "./references.js";
+
+const PAGE_SIZE = 20;
+
+/** Open reports come oldest first, so that none waits long; hidden content comes newest first. */
+async function listReports(status, cursor) {
+    const direction = status === "open" ? "asc" : "desc";
+    const query = getReportsCollection()
+        .where("status", "==", status)
+        .orderBy("updatedAt", direction)
+        .orderBy(FieldPath.documentId(), direction)
+        .limit(PAGE_SIZE);
+    const { docs } = await (
+        cursor ? query.startAfter(Timestamp.fromMillis(cursor.time), cursor.id) : query
+    ).get();
+    return docs
+        .map(parseSnapshot)
+        .map(({ reporterIds, updatedAt, ...report }) => ({
+            ...report,
+            reporterCount: reporterIds.length,
+            time: updatedAt,
+        }));
+}
+
+async function listSuspensions(cursor) {
+    const query = getFirestore()
+        .collectionGroup("private")
+        .where("suspendedAt", ">", Timestamp.fromMillis(0))
+        .orderBy("suspendedAt", "desc")
+        .orderBy(FieldPath.documentId(), "desc")
+        .limit(PAGE_SIZE);
+    const { docs } = await (
+        cursor ? query.startAfter(Timestamp.fromMillis(cursor.time), getAccountReference(cursor.id)) : query
+    ).get();
+    return docs.map((account) => ({
+        id: account.ref.parent.parent.id,
+        time: account.get("suspendedAt").toMillis(),
+    }));
+}
+
+export function defineListModerationQueue() {
+    return defineModeratorCallable(listModerationQueueRequestSchema, async ({ data: { view, cursor } }) => {
+        const items = await (view === "suspended" ? listSuspensions(cursor) : listReports(view, cursor));
+        const lastItem = items[PAGE_SIZE - 1];
+        return { items, nextCursor: lastItem ? { time: lastItem.time, id: lastItem.id } : null };
+    });
+}
