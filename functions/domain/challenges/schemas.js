@@ -26,20 +26,21 @@ export function getScheduleRefusal(scheduledAt, now) {
 
 /** Builds the schema of the challenge form. `getNow` returns the server's time at each validation. */
 export function createChallengeFormSchema(getNow) {
-    return z
-        .object({
-            mode: z.enum(CHALLENGE_MODES),
-            city: citySchema,
-            venue: createPublicTextSchema({ minLength: 1, maxLength: CHALLENGE_VENUE_MAX_LENGTH }),
-            note: createPublicTextSchema({ maxLength: CHALLENGE_NOTE_MAX_LENGTH, multiline: true }),
-            scheduledAt: z.number().nullable(),
-        })
-        .refine(({ scheduledAt }) => getScheduleRefusal(scheduledAt, getNow()) === null, {
-            path: ["scheduledAt"],
-            error: ({ input }) => getScheduleRefusal(input.scheduledAt, getNow()),
-            // Runs although another field is invalid, so that the form shows every error at once.
-            when: ({ value }) => value.mode === "scheduled",
+    const detailsSchema = z.object({
+        city: citySchema,
+        venue: createPublicTextSchema({ minLength: 1, maxLength: CHALLENGE_VENUE_MAX_LENGTH }),
+        note: createPublicTextSchema({ maxLength: CHALLENGE_NOTE_MAX_LENGTH, multiline: true }),
+    });
+    const scheduleSchema = z
+        .object({ mode: z.enum(CHALLENGE_MODES), scheduledAt: z.number().nullable() })
+        .superRefine(({ mode, scheduledAt }, context) => {
+            const reason = mode === "scheduled" && getScheduleRefusal(scheduledAt, getNow());
+            if (reason) {
+                context.addIssue({ code: "custom", path: ["scheduledAt"], message: reason });
+            }
         });
+    // An intersection checks the time although a text field is invalid, so the form shows every error at once.
+    return detailsSchema.and(scheduleSchema);
 }
 
 /** Builds the document of a new challenge from the form's values, without its creation time. */

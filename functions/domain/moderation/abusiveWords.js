@@ -20,9 +20,10 @@ const AMBIGUOUS_ENGLISH_WORDS = [
     "turd",
 ];
 
-// A word has at least two letters, so that "No. 455" and "A55" are not read as disguised spellings.
 const LATIN_WORDS = /[\p{Script=Latin}\d@$*]+(?:![\p{Script=Latin}]+)?/gu;
-const TWO_LETTERS = /\p{L}.*\p{L}/u;
+
+// Three characters with two letters, so that "455", "A55" and the surname Fu are not read as disguised spellings.
+const CHECKED_WORD = /^(?=.{3})\P{L}*\p{L}\P{L}*\p{L}/u;
 
 // Matches a stem's last letter and what follows it. Any other ending makes a different word, such as Shitou, Wankai or retardant.
 const ENGLISH_WORD_ENDING = /^(.)\1*(?:e|y|ed|er|ing?|ot|ist|hole|head|face|sucker|wit|tard|you|off)?s?\d*$/i;
@@ -54,7 +55,7 @@ function createEnglishMatcher() {
 function isAbusiveEnglishWord(word) {
     englishMatcher ??= createEnglishMatcher();
     return (
-        TWO_LETTERS.test(word) &&
+        CHECKED_WORD.test(word) &&
         englishMatcher
             .getAllMatches(word)
             .some(({ endIndex }) => ENGLISH_WORD_ENDING.test(word.slice(endIndex)))

@@ -6,7 +6,6 @@ import {
 import { getFirestore, Timestamp } from "firebase-admin/firestore";
 
 import { deleteQueryResults } from "../core/deleteQueryResults.js";
-import { getChallengesCollection, REOPENED_FIELDS } from "./references.js";
 
 const BATCH_SIZE = 200;
 
@@ -23,7 +22,9 @@ async function updateQueryResults(query, fields) {
 }
 
 export async function expireChallenges(now) {
-    const activeChallenges = getChallengesCollection().where("status", "in", ACTIVE_CHALLENGE_STATUSES);
+    const activeChallenges = getFirestore()
+        .collection("challenges")
+        .where("status", "in", ACTIVE_CHALLENGE_STATUSES);
     const overdueQueries = [
         activeChallenges
             .where("mode", "==", "instant")
@@ -37,10 +38,10 @@ export async function expireChallenges(now) {
 
 /** Deletes the user's challenges, whose trigger deletes their comments, and reopens those the user accepted. */
 export async function eraseUserChallenges(userId) {
-    const challenges = getChallengesCollection();
+    const challenges = getFirestore().collection("challenges");
     await deleteQueryResults(challenges.where("authorId", "==", userId));
     await updateQueryResults(
         challenges.where("acceptedById", "==", userId).where("status", "==", "accepted"),
-        REOPENED_FIELDS,
+        { status: "open", acceptedById: null },
     );
 }

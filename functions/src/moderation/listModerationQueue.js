@@ -18,13 +18,11 @@ async function listReports(status, cursor) {
     const { docs } = await (
         cursor ? query.startAfter(Timestamp.fromMillis(cursor.time), cursor.id) : query
     ).get();
-    return docs
-        .map(parseSnapshot)
-        .map(({ reporterIds, updatedAt, ...report }) => ({
-            ...report,
-            reporterCount: reporterIds.length,
-            time: updatedAt,
-        }));
+    return docs.map(parseSnapshot).map(({ reporterIds, updatedAt, ...report }) => ({
+        ...report,
+        reporterCount: reporterIds.length,
+        time: updatedAt,
+    }));
 }
 
 async function listSuspensions(cursor) {
