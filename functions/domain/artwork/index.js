@@ -2,6 +2,8 @@ const MIN_BLADE_COUNT = 4;
 const BLADE_COUNT_VARIANTS = 5;
 const LOGO_COLOR = "#B1D18A";
 const AVATAR_COLORS = [LOGO_COLOR, "#A0D0CB", "#6DB8F2", "#F5CD30", "#FF8A5B", "#CB8AFF"];
+const FNV_OFFSET_BASIS = 0x811c9dc5;
+const FNV_PRIME = 0x01000193;
 const TIP_RADIUS = 49;
 const FIRST_TIP_DEGREES = -76;
 
@@ -44,9 +46,17 @@ export function buildBladePath(bladeCount) {
     }).join("");
 }
 
+/** 32-bit FNV-1a, which spreads IDs that differ in one character. */
+function hashText(text) {
+    return Array.from(text).reduce(
+        (hash, character) => Math.imul(hash ^ character.codePointAt(0), FNV_PRIME) >>> 0,
+        FNV_OFFSET_BASIS,
+    );
+}
+
 /** Derives a stable `{ color, bladeCount }` (4 to 8 blades) from a user or document ID. */
 export function deriveTopAppearance(id) {
-    const hash = Array.from(id).reduce((sum, character) => (sum * 31 + character.codePointAt(0)) >>> 0, 7);
+    const hash = hashText(id);
     return {
         color: AVATAR_COLORS[hash % AVATAR_COLORS.length],
         bladeCount: MIN_BLADE_COUNT + (hash % BLADE_COUNT_VARIANTS),

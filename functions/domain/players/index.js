@@ -1,4 +1,3 @@
-export * from "../artwork/index.js";
 export * from "./coinClaim.js";
 export * from "./leaderboards.js";
 export * from "./schemas.js";

@@ -59,7 +59,7 @@ export default function PagedList({
                     <View style={rowInfo.index > 0 && { paddingTop: gap }}>{renderItem(rowInfo)}</View>
                 )}
                 ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-                ListEmptyComponent={<>{renderPlaceholder()}</>}
+                ListEmptyComponent={hasRows ? null : <>{renderPlaceholder()}</>}
                 ListFooterComponent={hasRows ? <PagedListFooter query={query} /> : null}
                 onEndReached={handleEndReached}
                 onEndReachedThreshold={0.5}
