@@ -37,7 +37,7 @@ export async function unlockBracket({ data: { shareSlug, password }, userId, now
         getBracketReference(shareSlug),
         getPasswordReference(shareSlug),
     );
-    if (!bracket.exists) {
+    if (!bracket.exists || !storedPassword.exists) {
         throw createBracketNotFoundRefusal(shareSlug);
     }
 
