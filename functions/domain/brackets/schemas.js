@@ -38,11 +38,7 @@ const playerNamesSchema = z
 export const bracketTitleFormSchema = z.object({ title: titleSchema });
 export const bracketPasswordFormSchema = z.object({ password: passwordSchema });
 export const bracketPlayersFormSchema = z.object({ playerNames: playerNamesSchema });
-export const bracketSetupFormSchema = z.object({
-    title: titleSchema,
-    password: passwordSchema,
-    playerNames: playerNamesSchema,
-});
+export const bracketDetailsFormSchema = z.object({ title: titleSchema, password: passwordSchema });
 
 /** Builds the schema of one player's name and seed in a list of `playerCount`. */
 export function createBracketPlayerFormSchema(playerCount) {
@@ -55,7 +51,8 @@ export const bracketScoresSchema = z
     .refine(({ aScore, bScore }) => aScore !== bScore, "scores-tied")
     .transform(({ aScore, bScore }) => ({ aScore, bScore, winner: aScore > bScore ? "a" : "b" }));
 
-export const createBracketSchema = bracketSetupFormSchema.extend({
+export const createBracketSchema = bracketDetailsFormSchema.extend({
+    playerNames: playerNamesSchema,
     requestId: identifierSchema,
     tournamentId: identifierSchema.nullable().default(null),
 });

@@ -1,0 +1,42 @@
+import { parseSnapshot } from "@spinward/domain";
+import { useQueryClient } from "@tanstack/react-query";
+
+import { useAction } from "../core/actions.js";
+import { useListener } from "../core/liveQueries.js";
+import { appendResult, buildNewerResultsQuery } from "./appendResult.js";
+
+function getResultsQueryKey(shareSlug) {
+    return ["bracketResults", shareSlug];
+}
+
+/** Listens to a bracket's result log. The log only grows, so cached results are neither read nor parsed again. */
+export function useBracketResults(shareSlug) {
+    const queryClient = useQueryClient();
+    const queryKey = getResultsQueryKey(shareSlug);
+    const getCachedResults = () => queryClient.getQueryData(queryKey) ?? [];
+    return useListener({
+        queryKey,
+        buildTarget: (firestore) => buildNewerResultsQuery(firestore, shareSlug, getCachedResults().length),
+        parse(snapshot) {
+            const cachedResults = getCachedResults();
+            const newDocuments = snapshot.docs.filter(({ id }) => Number(id) > cachedResults.length);
+            return [...cachedResults, ...newDocuments.map(parseSnapshot)];
+        },
+        persist: true,
+    });
+}
+
+/** Saves `{ bracket, seenResults, newResult }`; see appendResult. */
+export function useSaveResult() {
+    const queryClient = useQueryClient();
+    return useAction((variables, { firebase, userId }) =>
+        appendResult(firebase, {
+            ...variables,
+            authorId: userId,
+            onResults: (results) =>
+                queryClient.setQueryData(getResultsQueryKey(variables.bracket.shareSlug), (cachedResults) =>
+                    cachedResults?.length >= results.length ? cachedResults : results,
+                ),
+        }),
+    );
+}
