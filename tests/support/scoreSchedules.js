@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { setImmediate } from "node:timers/promises";
 import { FINISH_POINTS, FINISH_TYPES } from "@spinward/domain";
 import fc from "fast-check";
-import { createScoreQueue } from "../../src/data/scoring/createScoreQueue.js";
+import { createScoreQueue } from "../../src/data/scoreQueue/createScoreQueue.js";
 
 const stepArbitrary = fc.oneof(
     {
