@@ -1,6 +1,7 @@
 import { Hono } from "hono";
 import { secureHeaders } from "hono/secure-headers";
 
+import { createBracketPageRoutes } from "../brackets/pageRoutes.js";
 import { createAppLinkRoutes } from "./appLinkRoutes.js";
 import { createArticleRoutes, renderArticle } from "./articleRoutes.js";
 
@@ -10,6 +11,7 @@ export function createPagesApp(services) {
         .use(secureHeaders())
         .route("/", createArticleRoutes(services))
         .route("/", createAppLinkRoutes(services))
+        .route("/", createBracketPageRoutes(services))
         .notFound((context) => {
             context.status(404);
             return renderArticle(context, { config: services.getConfig(), name: "notFound" });

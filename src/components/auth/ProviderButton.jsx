@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next";
+import { colors } from "../../theme/theme.js";
+import PillButton from "../common/PillButton.jsx";
+
+const VISUALS_BY_PROVIDER = {
+    line: { icon: "chat", backgroundColor: colors.lineBrand },
+    apple: { icon: "apple", backgroundColor: colors.white },
+    google: { icon: "google", backgroundColor: colors.white },
+};
+
+export default function ProviderButton({ providerName, pending, disabled, onPress }) {
+    const { t } = useTranslation();
+    const { icon, backgroundColor } = VISUALS_BY_PROVIDER[providerName];
+    return (
+        <PillButton
+            variant="secondary"
+            label={t(`accounts.login.providers.${providerName}`)}
+            icon={icon}
+            color={colors.black}
+            pending={pending}
+            disabled={disabled}
+            onPress={onPress}
+            style={!disabled && { backgroundColor }}
+        />
+    );
+}
