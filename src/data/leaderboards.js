@@ -1,9 +1,9 @@
 import { assignSharedRanks, LEADERBOARD_SIZE, LEADERBOARDS, MINUTE_MS } from "@spinward/domain";
-import { collection, getCountFromServer, limit, orderBy, query, where } from "firebase/firestore";
+import { collection, getCountFromServer, query, where } from "firebase/firestore";
 import { useMemo } from "react";
 
 import { useSession } from "../context/session.js";
-import { readRows, useServerQuery } from "./core/serverQueries.js";
+import { PAGE_SIZE, usePagedQuery, useServerQuery } from "./core/serverQueries.js";
 
 const LEADERBOARD_STALE_TIME_MS = MINUTE_MS;
 
@@ -11,21 +11,17 @@ const LEADERBOARD_STALE_TIME_MS = MINUTE_MS;
 export function useLeaderboard(boardName) {
     const { field, direction } = LEADERBOARDS[boardName];
     // A tombstone has none of the ranked fields, so the order leaves deleted players out.
-    const { data: profiles, ...queryState } = useServerQuery({
+    const { rows: profiles, ...queryState } = usePagedQuery({
         queryKey: ["leaderboard", boardName],
-        read: ({ firestore }) =>
-            readRows(
-                query(collection(firestore, "users"), orderBy(field, direction), limit(LEADERBOARD_SIZE)),
-            ),
+        buildQuery: (firestore) => collection(firestore, "users"),
+        orderField: field,
+        direction,
+        maxPageCount: LEADERBOARD_SIZE / PAGE_SIZE,
         staleTime: LEADERBOARD_STALE_TIME_MS,
         persist: true,
     });
     const rows = useMemo(
-        () =>
-            assignSharedRanks(
-                (profiles ?? []).map((profile) => ({ ...profile, value: profile[field] })),
-                ["value"],
-            ),
+        () => assignSharedRanks(profiles, [field]).map((row) => ({ ...row, value: row[field] })),
         [profiles, field],
     );
     return { ...queryState, rows };
