@@ -1,11 +1,13 @@
-import { assignSharedRanks, LEADERBOARD_SIZE, LEADERBOARDS, MINUTE_MS } from "@spinward/domain";
+import { assignSharedRanks, LEADERBOARDS, MINUTE_MS } from "@spinward/domain";
 import { collection, getCountFromServer, query, where } from "firebase/firestore";
 import { useMemo } from "react";
 
 import { useSession } from "../context/session.js";
-import { PAGE_SIZE, usePagedQuery, useServerQuery } from "./core/serverQueries.js";
+import { usePagedQuery, useServerQuery } from "./core/serverQueries.js";
 
 const LEADERBOARD_STALE_TIME_MS = MINUTE_MS;
+// Five pages of 20 are the top 100.
+const MAX_PAGE_COUNT = 5;
 
 /** Returns the list query of a key of LEADERBOARDS: profiles with `rank` and the ranked `value`. */
 export function useLeaderboard(boardName) {
@@ -16,7 +18,7 @@ export function useLeaderboard(boardName) {
         buildQuery: (firestore) => collection(firestore, "users"),
         orderField: field,
         direction,
-        maxPageCount: LEADERBOARD_SIZE / PAGE_SIZE,
+        maxPageCount: MAX_PAGE_COUNT,
         staleTime: LEADERBOARD_STALE_TIME_MS,
         persist: true,
     });

@@ -1,5 +1,3 @@
-export const LEADERBOARD_SIZE = 100;
-
 /** For each leaderboard: the profile field, its order, and the comparison that selects better-ranked players. */
 export const LEADERBOARDS = {
     points: { field: "starCoins", direction: "desc", aheadOperator: ">" },
