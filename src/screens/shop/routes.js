@@ -1,1 +1,3 @@
-export const SHOP_ROUTES = [];
+import ShopScreen from "./ShopScreen.jsx";
+
+export const SHOP_ROUTES = [{ name: "Shop", component: ShopScreen, path: "shop" }];
