@@ -3,7 +3,7 @@ import { deriveBracket } from "./deriveBracket.js";
 const OUTCOME_FIELDS = ["slot", "aSeed", "bSeed", "aScore", "bScore", "winner"];
 
 /** Compares the players and the outcome of two matches or results. */
-function hasSameOutcome(first, second) {
+export function hasSameBracketOutcome(first, second) {
     return OUTCOME_FIELDS.every((field) => first?.[field] === second?.[field]);
 }
 
@@ -29,16 +29,16 @@ export function findDependentMatches(playerNames, results, newResult) {
  */
 export function checkResultAgainstLog({ playerNames, seenResults, latestResults, newResult }) {
     const latestMatch = findMatch(playerNames, latestResults, newResult.slot);
-    if (hasSameOutcome(latestMatch, newResult)) {
+    if (hasSameBracketOutcome(latestMatch, newResult)) {
         return "already-applied";
     }
-    if (!hasSameOutcome(latestMatch, findMatch(playerNames, seenResults, newResult.slot))) {
+    if (!hasSameBracketOutcome(latestMatch, findMatch(playerNames, seenResults, newResult.slot))) {
         return "match-changed";
     }
     const seenDependents = findDependentMatches(playerNames, seenResults, newResult);
     const latestDependents = findDependentMatches(playerNames, latestResults, newResult);
     const areDependentsUnchanged =
         seenDependents.length === latestDependents.length &&
-        seenDependents.every((match, index) => hasSameOutcome(match, latestDependents[index]));
+        seenDependents.every((match, index) => hasSameBracketOutcome(match, latestDependents[index]));
     return areDependentsUnchanged ? "appendable" : "dependents-changed";
 }

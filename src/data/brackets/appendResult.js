@@ -5,10 +5,11 @@ import { createOwnedDocument } from "../core/ownedWrites.js";
 import { RequestError, runRequest } from "../core/requestErrors.js";
 import { readDocument, readRows } from "../core/serverQueries.js";
 import { getServerTime } from "../core/serverTime.js";
+import { getBracketPath } from "./bracketPath.js";
 
 export function buildNewerResultsQuery(firestore, shareSlug, lastSequence) {
     return query(
-        collection(firestore, "brackets", shareSlug, "results"),
+        collection(firestore, getBracketPath(shareSlug), "results"),
         where("sequence", ">", lastSequence),
         orderBy("sequence"),
     );
@@ -16,7 +17,7 @@ export function buildNewerResultsQuery(firestore, shareSlug, lastSequence) {
 
 /** Resolves to false when the sequence is taken or the rules deny the write; a lost race can appear as either. */
 async function createResultDocument(firebase, shareSlug, fields) {
-    const path = `brackets/${shareSlug}/results/${fields.sequence}`;
+    const path = `${getBracketPath(shareSlug)}/results/${fields.sequence}`;
     try {
         return await createOwnedDocument(firebase, path, { ...fields, createdAt: serverTimestamp() });
     } catch (error) {
@@ -28,7 +29,7 @@ async function createResultDocument(firebase, shareSlug, fields) {
 }
 
 async function getDenialReason({ firestore }, { shareSlug, seedingVersion }) {
-    const latestBracket = await runRequest(() => readDocument(firestore, `brackets/${shareSlug}`));
+    const latestBracket = await runRequest(() => readDocument(firestore, getBracketPath(shareSlug)));
     if (!latestBracket) {
         return "bracket-not-found";
     }

@@ -7,6 +7,7 @@ import { useLiveDocument } from "../core/liveQueries.js";
 import { deleteOwnedDocument, updateOwnedDocument } from "../core/ownedWrites.js";
 import { runRequest } from "../core/requestErrors.js";
 import { readDocument, readRows, usePagedQuery } from "../core/serverQueries.js";
+import { getBracketPath } from "./bracketPath.js";
 
 const BRACKET_LISTS_KEY = ["brackets"];
 const INVALIDATES_LISTS = { invalidates: [BRACKET_LISTS_KEY] };
@@ -26,7 +27,7 @@ export function useBracketList(tournamentId) {
 export function useBracket(shareSlug) {
     return useLiveDocument({
         queryKey: ["bracket", shareSlug],
-        path: `brackets/${shareSlug}`,
+        path: getBracketPath(shareSlug),
         persist: true,
     });
 }
@@ -46,13 +47,13 @@ export function useChangeBracketPassword() {
 export function useRenameBracket() {
     return useAction(
         ({ shareSlug, title }, { firebase }) =>
-            updateOwnedDocument(firebase, `brackets/${shareSlug}`, { title }),
+            updateOwnedDocument(firebase, getBracketPath(shareSlug), { title }),
         INVALIDATES_LISTS,
     );
 }
 
 export function useDeleteBracket(options) {
-    return useAction((shareSlug, { firebase }) => deleteOwnedDocument(firebase, `brackets/${shareSlug}`), {
+    return useAction((shareSlug, { firebase }) => deleteOwnedDocument(firebase, getBracketPath(shareSlug)), {
         ...INVALIDATES_LISTS,
         ...options,
     });

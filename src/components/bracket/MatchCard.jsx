@@ -1,0 +1,90 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { colors, radii } from "../../theme/theme.js";
+import AppText from "../common/AppText.jsx";
+import PressableSurface from "../common/PressableSurface.jsx";
+import { CARD_BODY_HEIGHT, CARD_HEADER_HEIGHT } from "./grid/gridLayout.js";
+import MatchCardSide from "./MatchCardSide.jsx";
+import { formatMatchSummary, formatMatchTitle, MATCH_SIDES } from "./matchText.js";
+
+const DISPLAYED_FIELDS = [
+    "slot",
+    "stage",
+    "status",
+    "aSeed",
+    "bSeed",
+    "aName",
+    "bName",
+    "aScore",
+    "bScore",
+    "winner",
+];
+
+/** A match, as a button that calls `onSelect(slot)`. `isListed` adds the round's name and lets the text grow. */
+function MatchCard({ match, highlightedSeed, isListed = false, onSelect }) {
+    const { t } = useTranslation();
+    const isReady = match.status === "ready";
+    const label = t(isReady ? "bracket.match.readyLabel" : "bracket.match.label", {
+        slot: match.slot,
+        summary: formatMatchSummary(t, match),
+    });
+
+    return (
+        <PressableSurface label={label} onPress={() => onSelect(match.slot)}>
+            <View style={styles.header}>
+                <AppText
+                    variant="code"
+                    color={colors.onSurfaceVariant}
+                    allowFontScaling={isListed}
+                    style={styles.slot}
+                >
+                    {isListed ? formatMatchTitle(t, match) : match.slot}
+                </AppText>
+                {isReady && (
+                    <AppText variant="badge" color={colors.primary} allowFontScaling={isListed}>
+                        {t("bracket.match.readyBadge")}
+                    </AppText>
+                )}
+            </View>
+            <View style={[styles.body, match.status === "bye" && styles.bye, isReady && styles.ready]}>
+                {MATCH_SIDES.map((side) => (
+                    <MatchCardSide
+                        key={side}
+                        match={match}
+                        side={side}
+                        isHighlighted={Boolean(highlightedSeed) && match[`${side}Seed`] === highlightedSeed}
+                        allowFontScaling={isListed}
+                    />
+                ))}
+            </View>
+        </PressableSurface>
+    );
+}
+
+// Every result rebuilds all match objects but changes only a few, so cards compare by value.
+function arePropsEqual({ match: previousMatch, ...previousProps }, { match, ...props }) {
+    return (
+        Object.keys(props).every((key) => props[key] === previousProps[key]) &&
+        DISPLAYED_FIELDS.every((field) => match[field] === previousMatch[field]) &&
+        MATCH_SIDES.every((side) => match[`${side}Source`].slot === previousMatch[`${side}Source`].slot)
+    );
+}
+
+export default memo(MatchCard, arePropsEqual);
+
+const styles = StyleSheet.create({
+    header: { flexDirection: "row", alignItems: "center", minHeight: CARD_HEADER_HEIGHT },
+    slot: { flex: 1 },
+    body: {
+        minHeight: CARD_BODY_HEIGHT,
+        borderWidth: 1,
+        borderColor: colors.cardBorder,
+        borderRadius: radii.tile,
+        backgroundColor: colors.surfaceContainerLow,
+        overflow: "hidden",
+    },
+    bye: { backgroundColor: colors.card },
+    ready: { borderColor: colors.primary },
+});

@@ -1,0 +1,133 @@
+import { useImperativeHandle, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+
+import { colors } from "../../../theme/theme.js";
+import AppText from "../../common/AppText.jsx";
+import { formatStageName } from "../matchText.js";
+import GridCards from "./GridCards.jsx";
+import { COLUMN_PITCH, GRID_MARGIN, layOutGrid } from "./gridLayout.js";
+import GridOverview from "./GridOverview.jsx";
+import { clampToRange, clampTransform, getFitScale, zoomTransform } from "./gridTransform.js";
+import { useGridGestures } from "./useGridGestures.js";
+
+const HEADER_HEIGHT = 28;
+// A card has a fixed size, so a large system font zooms the whole grid instead.
+const READING_SCALE_RANGE = [1, 1.6];
+
+function findFocusedCell(cells, focusedSlot) {
+    return (
+        cells.find(({ match }) => match.slot === focusedSlot) ??
+        cells.find(({ match }) => match.status === "ready") ??
+        cells[0]
+    );
+}
+
+/** Puts a cell's column at the left edge and its card in the vertical middle. */
+function getCellTransform({ left, lineY }, scale, frame) {
+    return clampTransform(
+        { x: (GRID_MARGIN - left) * scale, y: frame.viewportHeight / 2 - lineY * scale, scale },
+        frame,
+    );
+}
+
+/** The movable content of `BracketGrid`, in a viewport of known `size`. */
+export default function GridViewport({ ref, size, rounds, focusedSlot, highlightedSeed, onSelectMatch }) {
+    const { t } = useTranslation();
+    const readingScale = clampToRange(useWindowDimensions().fontScale, READING_SCALE_RANGE);
+    const { width, height, cells } = useMemo(() => layOutGrid(rounds), [rounds]);
+    const frame = useMemo(
+        () => ({
+            viewportWidth: size.width,
+            viewportHeight: size.height - HEADER_HEIGHT,
+            contentWidth: width,
+            contentHeight: height,
+        }),
+        [size.width, size.height, width, height],
+    );
+    const focusedTransform = getCellTransform(findFocusedCell(cells, focusedSlot), readingScale, frame);
+    const { gesture, x, y, scale, mountedBounds, animateTo } = useGridGestures(frame, focusedTransform);
+
+    useImperativeHandle(ref, () => ({
+        toggleFit() {
+            const fitScale = getFitScale(frame);
+            const fittedTransform = clampTransform({ x: 0, y: 0, scale: fitScale }, frame);
+            animateTo(scale.get() > fitScale ? fittedTransform : focusedTransform);
+        },
+    }));
+
+    function handleOverviewPress({ nativeEvent }) {
+        const focus = {
+            x: nativeEvent.locationX ?? frame.viewportWidth / 2,
+            y: nativeEvent.locationY ?? frame.viewportHeight / 2,
+        };
+        const transform = { x: x.get(), y: y.get(), scale: scale.get() };
+        animateTo(zoomTransform(transform, readingScale / transform.scale, focus, frame));
+    }
+
+    const headerStyle = useAnimatedStyle(() => ({
+        transform: [{ translateX: x.get() }, { scale: scale.get() }],
+    }));
+    const contentStyle = useAnimatedStyle(() => ({
+        transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
+    }));
+
+    return (
+        <>
+            <Animated.View style={[styles.header, { width }, headerStyle]}>
+                {mountedBounds &&
+                    rounds.map(({ stage, number }, index) => (
+                        <AppText
+                            key={index}
+                            variant="label"
+                            color={colors.onSurfaceVariant}
+                            numberOfLines={1}
+                            allowFontScaling={false}
+                            style={styles.roundName}
+                        >
+                            {formatStageName(t, stage, number)}
+                        </AppText>
+                    ))}
+            </Animated.View>
+            <GestureDetector gesture={gesture}>
+                <View collapsable={false} style={styles.viewport}>
+                    <Animated.View style={[styles.content, { width, height }, contentStyle]}>
+                        {mountedBounds ? (
+                            <GridCards
+                                cells={cells}
+                                bounds={mountedBounds}
+                                highlightedSeed={highlightedSeed}
+                                onSelectMatch={onSelectMatch}
+                            />
+                        ) : (
+                            <GridOverview cells={cells} />
+                        )}
+                    </Animated.View>
+                    {!mountedBounds && (
+                        <Pressable
+                            role="button"
+                            aria-label={t("bracket.grid.zoomIn")}
+                            onPress={handleOverviewPress}
+                            style={StyleSheet.absoluteFill}
+                        />
+                    )}
+                </View>
+            </GestureDetector>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: {
+        flexDirection: "row",
+        alignItems: "center",
+        height: HEADER_HEIGHT,
+        paddingLeft: GRID_MARGIN,
+        transformOrigin: "left center",
+    },
+    roundName: { width: COLUMN_PITCH },
+    viewport: { flex: 1, overflow: "hidden" },
+    content: { position: "absolute", transformOrigin: "left top" },
+});
