@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 
 import App from "./src/App.jsx";
+import { parseAppConfig } from "./src/services/appConfig.js";
 import { createBilling } from "./src/services/billing.js";
 import { createCameraScanner } from "./src/services/cameraScanner.js";
 import { createFirebaseClient, createKeychainPersistence } from "./src/services/firebaseClient.js";
@@ -11,7 +12,7 @@ import { createPhotoLibrary } from "./src/services/photoLibrary.js";
 import { createPushService } from "./src/services/pushService.js";
 import { createSignInProviders } from "./src/services/signInProviders.js";
 
-const config = Constants.expoConfig.extra;
+const config = parseAppConfig(Constants.expoConfig.extra.variables);
 const keychain = createKeychain();
 const firebase = createFirebaseClient({
     options: config.firebase,
