@@ -55,6 +55,32 @@ export function useServerQuery({ read, persist = false, ...options }) {
     return { data: result.data, ...describeQueryState(result) };
 }
 
+/**
+ * Reads a list in pages. Returns useServerQuery's state with `rows`, `hasNextPage`, `fetchNextPage` and
+ * `isFetchingNextPage` in place of `data`.
+ *
+ * @param {object} options `readPage(firebase, cursor)` returns `{ rows, nextCursor }`; the first cursor is
+ *   null. `persist` and the rest are as in useServerQuery.
+ */
+export function usePagedServerQuery({ readPage, maxPageCount = Infinity, persist = false, ...options }) {
+    const { firebase } = useServices();
+    const result = useInfiniteQuery({
+        ...options,
+        queryFn: ({ pageParam }) => runRequest(() => readPage(firebase, pageParam)),
+        initialPageParam: null,
+        getNextPageParam: (lastPage, pages) => (pages.length < maxPageCount ? lastPage.nextCursor : null),
+        meta: { persist },
+    });
+    const rows = useMemo(() => result.data?.pages.flatMap((page) => page.rows) ?? [], [result.data]);
+    return {
+        rows,
+        ...describeQueryState(result),
+        hasNextPage: result.hasNextPage,
+        fetchNextPage: () => result.fetchNextPage({ cancelRefetch: false }),
+        isFetchingNextPage: result.isFetchingNextPage,
+    };
+}
+
 /** A cursor is cached as JSON. A Timestamp keeps its nanoseconds, which epoch milliseconds would lose. */
 function encodeCursor(document, orderField) {
     const value = document.get(orderField);
@@ -63,7 +89,7 @@ function encodeCursor(document, orderField) {
         : { id: document.id, value };
 }
 
-async function readPage(baseQuery, { orderField, direction }, cursor) {
+async function readOrderedPage(baseQuery, { orderField, direction }, cursor) {
     const constraints = [orderBy(orderField, direction), orderBy(documentId(), direction), limit(PAGE_SIZE)];
     if (cursor) {
         constraints.push(startAfter(cursor.time ? Timestamp.fromJSON(cursor.time) : cursor.value, cursor.id));
@@ -77,35 +103,13 @@ async function readPage(baseQuery, { orderField, direction }, cursor) {
 }
 
 /**
- * Reads a list in pages of 20, by default newest first. Returns useServerQuery's state with `rows`,
- * `hasNextPage`, `fetchNextPage` and `isFetchingNextPage` in place of `data`.
- *
- * @param {object} options `buildQuery(firestore)` returns the filtered query without order or limit;
- *   `orderField` and `direction` order it. `persist` and the rest are as in useServerQuery.
+ * A usePagedServerQuery over Firestore, 20 rows to a page and by default newest first.
+ * `buildQuery(firestore)` returns the filtered query without order or limit.
  */
-export function usePagedQuery({
-    buildQuery,
-    orderField = "createdAt",
-    direction = "desc",
-    maxPageCount = Infinity,
-    persist = false,
-    ...options
-}) {
-    const { firebase } = useServices();
-    const result = useInfiniteQuery({
+export function usePagedQuery({ buildQuery, orderField = "createdAt", direction = "desc", ...options }) {
+    return usePagedServerQuery({
         ...options,
-        queryFn: ({ pageParam }) =>
-            runRequest(() => readPage(buildQuery(firebase.firestore), { orderField, direction }, pageParam)),
-        initialPageParam: null,
-        getNextPageParam: (lastPage, pages) => (pages.length < maxPageCount ? lastPage.nextCursor : null),
-        meta: { persist },
+        readPage: ({ firestore }, cursor) =>
+            readOrderedPage(buildQuery(firestore), { orderField, direction }, cursor),
     });
-    const rows = useMemo(() => result.data?.pages.flatMap((page) => page.rows) ?? [], [result.data]);
-    return {
-        rows,
-        ...describeQueryState(result),
-        hasNextPage: result.hasNextPage,
-        fetchNextPage: () => result.fetchNextPage({ cancelRefetch: false }),
-        isFetchingNextPage: result.isFetchingNextPage,
-    };
 }
