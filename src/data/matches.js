@@ -76,7 +76,7 @@ export function useMatchHistory() {
     return usePagedQuery({
         queryKey: [...MATCH_HISTORY_QUERY_KEY, "all"],
         buildQuery: (firestore) => buildHistoryQuery(firestore, userId),
-        timeField: "endedAt",
+        orderField: "endedAt",
         persist: true,
     });
 }

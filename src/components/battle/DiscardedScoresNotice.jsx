@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next";
+
+import { useScoreQueue } from "../../context/scoreQueue.js";
+import { useScoreQueueValue } from "../../data/scoring.js";
+import NoticeStrip from "../common/NoticeStrip.jsx";
+
+/** Explains why queued scores were not counted. With `matchId`, only for that match. */
+export default function DiscardedScoresNotice({ matchId }) {
+    const { t } = useTranslation();
+    const queue = useScoreQueue();
+    const discarded = useScoreQueueValue((snapshot) =>
+        !matchId || snapshot.serverMatch?.id === matchId ? snapshot.discarded : null,
+    );
+    if (!discarded) {
+        return null;
+    }
+    return (
+        <NoticeStrip
+            tone="error"
+            title={t("battle.discarded.title", { count: discarded.count })}
+            message={t([`battle.discarded.${discarded.reason}`, "battle.discarded.other"])}
+            actionLabel={t("battle.discarded.dismiss")}
+            onAction={queue.dismissDiscarded}
+        />
+    );
+}

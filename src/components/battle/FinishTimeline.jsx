@@ -1,0 +1,61 @@
+import { getScoreTimeline } from "@spinward/domain";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { usePlayerName } from "../../data/profiles.js";
+import { colors, finishVisuals, spacing } from "../../theme/theme.js";
+import { formatSignedNumber } from "../../utils/formatting.js";
+import AppIcon from "../common/AppIcon.jsx";
+import AppText from "../common/AppText.jsx";
+import MenuCard from "../common/MenuCard.jsx";
+
+/** Every finish of a match with the running score. `showUndone` also lists those that were undone. */
+export default function FinishTimeline({ match, showUndone = false, newestFirst = false }) {
+    const { t } = useTranslation();
+    const names = {
+        [match.hostId]: usePlayerName(match.hostId),
+        [match.guestId]: usePlayerName(match.guestId),
+    };
+    const entries = getScoreTimeline(match).filter(({ isUndone }) => showUndone || !isUndone);
+    if (entries.length === 0) {
+        return null;
+    }
+
+    function renderEntry({ seq, type, points, scorerSideUserId, isUndone, hostPoints, guestPoints }) {
+        const { icon, color } = finishVisuals[type];
+        return (
+            <View key={seq} accessible role="listitem" style={styles.row}>
+                <AppIcon name={icon} color={isUndone ? colors.outline : color} />
+                <AppText variant="bodyStrong" style={[styles.finish, isUndone && styles.undone]}>
+                    {t(`battle.finishes.${type}`)}
+                </AppText>
+                <View style={styles.scorer}>
+                    <AppText variant="caption" numberOfLines={1} style={styles.name}>
+                        {names[scorerSideUserId]}
+                    </AppText>
+                    <AppText variant="caption">{formatSignedNumber(points)}</AppText>
+                </View>
+                <AppText variant={isUndone ? "caption" : "title"} align="right" style={styles.score}>
+                    {isUndone ? t("battle.undone") : `${hostPoints}–${guestPoints}`}
+                </AppText>
+            </View>
+        );
+    }
+
+    return (
+        <MenuCard>
+            <View role="list" aria-label={t("battle.timeline")}>
+                {(newestFirst ? entries.reverse() : entries).map(renderEntry)}
+            </View>
+        </MenuCard>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, minHeight: 40 },
+    finish: { maxWidth: "50%" },
+    undone: { color: colors.onSurfaceVariant, textDecorationLine: "line-through" },
+    scorer: { flex: 1, flexDirection: "row", justifyContent: "flex-end", gap: spacing.xs },
+    name: { flexShrink: 1 },
+    score: { minWidth: 40 },
+});

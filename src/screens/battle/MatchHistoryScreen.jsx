@@ -1,0 +1,47 @@
+import { useTranslation } from "react-i18next";
+
+import EmptyState from "../../components/common/EmptyState.jsx";
+import MenuCard from "../../components/common/MenuCard.jsx";
+import SkeletonGroup from "../../components/common/SkeletonGroup.jsx";
+import SkeletonRow from "../../components/common/SkeletonRow.jsx";
+import MatchRow from "../../components/entities/MatchRow.jsx";
+import PagedList from "../../components/layout/PagedList.jsx";
+import ScreenLayout from "../../components/layout/ScreenLayout.jsx";
+import { useMatchHistory } from "../../data/matches.js";
+import { spacing } from "../../theme/theme.js";
+
+function renderMatch({ item }) {
+    return (
+        <MenuCard>
+            <MatchRow match={item} />
+        </MenuCard>
+    );
+}
+
+export default function MatchHistoryScreen({ navigation }) {
+    const { t } = useTranslation();
+    const history = useMatchHistory();
+    return (
+        <ScreenLayout title={t("battle.history.title")} updatedAt={history.updatedAt}>
+            <PagedList
+                query={history}
+                renderItem={renderMatch}
+                gap={spacing.sm}
+                skeleton={
+                    <SkeletonGroup count={6}>
+                        <SkeletonRow />
+                    </SkeletonGroup>
+                }
+                empty={
+                    <EmptyState
+                        title={t("battle.history.emptyTitle")}
+                        message={t("battle.history.emptyMessage")}
+                        actionLabel={t("battle.history.emptyAction")}
+                        actionIcon="sword-cross"
+                        onAction={() => navigation.popTo("Tabs", { screen: "Battle" })}
+                    />
+                }
+            />
+        </ScreenLayout>
+    );
+}
