@@ -1,5 +1,4 @@
-import { ActivityIndicator } from "react-native";
-import { StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { applyOpacity } from "../../theme/colorMath.js";
 import { colors, spacing } from "../../theme/theme.js";

@@ -12,7 +12,7 @@ import { getSideColor } from "./matchVisuals.js";
 export default function PlayerCard({ match, userId, isReady, avatarSize, children }) {
     const name = usePlayerName(userId);
     return (
-        <SurfaceCard tint={isReady ? colors.green : undefined} style={styles.card}>
+        <SurfaceCard tint={isReady ? colors.ready : undefined} style={styles.card}>
             <PlayerAvatar userId={userId} size={avatarSize} color={getSideColor(match, userId)} />
             <View style={styles.name}>
                 {userId === match.hostId && <AppIcon name="crown" size={16} color={colors.gold} />}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useScoreQueue } from "../../context/scoreQueue.js";
 import { usePlayerName } from "../../data/profiles.js";
-import { spacing } from "../../theme/theme.js";
+import { finishVisuals, spacing } from "../../theme/theme.js";
 import { formatSignedNumber } from "../../utils/formatting.js";
 import BalancePill from "../common/BalancePill.jsx";
 import PillButton from "../common/PillButton.jsx";
@@ -53,7 +53,7 @@ export default function ScoringStage({ match }) {
                 showRejection(queue.recordFinish(finish));
             }
         },
-        [queue],
+        [queue, setDecidingFinish],
     );
 
     function handleConfirmDecidingFinish() {

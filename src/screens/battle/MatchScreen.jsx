@@ -1,3 +1,4 @@
+import { getMatchSide } from "@spinward/domain";
 import { useTranslation } from "react-i18next";
 
 import AbandonedStage from "../../components/battle/AbandonedStage.jsx";
@@ -12,14 +13,14 @@ import ScreenLayout from "../../components/layout/ScreenLayout.jsx";
 import { useSession } from "../../context/session.js";
 import { useMatch } from "../../data/scoring.js";
 
-function getStageComponent(match, userId) {
-    if (match.status === "live") {
-        return match.hostId === userId ? ScoringStage : WatchingStage;
-    }
-    return { waiting: WaitingStage, staking: StakingStage, finished: ResultStage, abandoned: AbandonedStage }[
-        match.status
-    ];
-}
+const HOST_STAGES = {
+    waiting: WaitingStage,
+    staking: StakingStage,
+    live: ScoringStage,
+    finished: ResultStage,
+    abandoned: AbandonedStage,
+};
+const STAGES_BY_SIDE = { host: HOST_STAGES, guest: { ...HOST_STAGES, live: WatchingStage } };
 
 /** One match, from its code to its result. The match's status decides the stage. */
 export default function MatchScreen({ route }) {
@@ -35,6 +36,6 @@ export default function MatchScreen({ route }) {
             </ScreenLayout>
         );
     }
-    const Stage = getStageComponent(match, userId);
+    const Stage = STAGES_BY_SIDE[getMatchSide(match, userId)][match.status];
     return <Stage key={match.id} match={match} />;
 }
