@@ -1,3 +1,4 @@
+import { generateKeyPairSync } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { declaredParams } from "firebase-functions/params";
 import { buildFakeCredential } from "../../dev/fakeSignInProviders.js";
@@ -81,14 +82,34 @@ test("a configured provider without its secret fails with the secret's name", as
     );
 });
 
-test.each(["appStore", "googlePlay"])("%s credits nothing for the stand-in's receipt", async (store) => {
-    const { userId } = await createPlayer();
-    const data = { store, productId: "diamonds_10", storeTransactionId: "fake.diamonds_10.0.receipt" };
+describe.each(["appStore", "googlePlay"])("the stand-in's %s receipt", (store) => {
+    async function redeemFakeReceipt() {
+        const { userId } = await createPlayer();
+        const data = { store, productId: "diamonds_10", storeTransactionId: "fake.diamonds_10.0.receipt" };
+        return productionFunctions.redeemReceipt.run({ data, auth: { uid: userId } });
+    }
 
-    await expectRefusal(
-        productionFunctions.redeemReceipt.run({ data, auth: { uid: userId } }),
-        "store-unavailable",
-    );
+    test("is refused when the store is not configured", async () => {
+        await expectRefusal(redeemFakeReceipt(), "store-unavailable");
+    });
 
-    expect(await readCollection("diamondLedger")).toEqual([]);
+    test("is refused when the configured store does not know it", async () => {
+        const { privateKey } = generateKeyPairSync("rsa", { modulusLength: 2048 });
+        configureServices({
+            APP_STORE_KEY_ID: "KEY1",
+            APP_STORE_ISSUER_ID: "issuer",
+            APP_STORE_PRIVATE_KEY: identityServer.settings.apple.privateKey,
+            PLAY_CLIENT_EMAIL: "billing@spinward.example",
+            PLAY_PRIVATE_KEY: privateKey.export({ type: "pkcs8", format: "pem" }),
+        });
+        jest.spyOn(globalThis, "fetch").mockImplementation(async (url) =>
+            String(url).endsWith("/token")
+                ? Response.json({ access_token: "token" })
+                : Response.json({}, { status: 400 }),
+        );
+
+        await expectRefusal(redeemFakeReceipt(), "receipt-invalid");
+
+        expect(await readCollection("diamondLedger")).toEqual([]);
+    });
 });
