@@ -40,7 +40,7 @@ function submitReport(player, fields) {
 }
 
 async function listQueue(view) {
-    return (await callAs(moderator, "listModerationQueue", { view })).items;
+    return (await callAs(moderator, "listModerationQueue", { view })).rows;
 }
 
 async function resolveFirstReport(action, view = "open") {
@@ -166,7 +166,7 @@ describe("the moderator's queue", () => {
             cursor: firstPage.nextCursor,
         });
 
-        expect(new Set([...firstPage.items, ...lastPage.items].map(({ id }) => id)).size).toBe(22);
+        expect(new Set([...firstPage.rows, ...lastPage.rows].map(({ id }) => id)).size).toBe(22);
         expect(lastPage.nextCursor).toBeNull();
     });
 });

@@ -43,8 +43,8 @@ async function listSuspensions(cursor) {
 
 export function defineListModerationQueue() {
     return defineModeratorCallable(listModerationQueueRequestSchema, async ({ data: { view, cursor } }) => {
-        const items = await (view === "suspended" ? listSuspensions(cursor) : listReports(view, cursor));
-        const lastItem = items[PAGE_SIZE - 1];
-        return { items, nextCursor: lastItem ? { time: lastItem.time, id: lastItem.id } : null };
+        const rows = await (view === "suspended" ? listSuspensions(cursor) : listReports(view, cursor));
+        const lastRow = rows[PAGE_SIZE - 1];
+        return { rows, nextCursor: lastRow ? { time: lastRow.time, id: lastRow.id } : null };
     });
 }

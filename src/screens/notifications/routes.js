@@ -1,1 +1,5 @@
-export const NOTIFICATIONS_ROUTES = [];
+import NotificationsScreen from "./NotificationsScreen.jsx";
+
+export const NOTIFICATIONS_ROUTES = [
+    { name: "Notifications", component: NotificationsScreen, path: "notifications" },
+];
