@@ -2,6 +2,7 @@ import { MINUTE_MS } from "@spinward/domain";
 import { getFirestore, Timestamp } from "firebase-admin/firestore";
 
 import { storeImage } from "../../functions/src/media/storeImage.js";
+import { createComment } from "./createChallenge.js";
 import { drawPicture } from "./drawPicture.js";
 import { SAMPLE_POSTS } from "./samplePosts.js";
 
@@ -22,29 +23,29 @@ async function seedPost(samplePost, { players, now, services }) {
         ),
     );
 
-    const batch = getFirestore().batch();
-    const reference = getFirestore().doc(`posts/${id}`);
-    batch.create(reference, {
-        ...fields,
-        authorId: userId,
-        imageUrls,
-        sold,
-        hidden: false,
-        commentCount: comments.length,
-        createdAt: Timestamp.fromMillis(createdAt),
-        editedAt: null,
-    });
-    comments.forEach(([commenter, text], index) => {
-        batch.create(reference.collection("comments").doc(), {
-            authorId: players[commenter].userId,
-            parentType: "post",
-            parentId: id,
-            text,
+    await getFirestore()
+        .doc(`posts/${id}`)
+        .create({
+            ...fields,
+            authorId: userId,
+            imageUrls,
+            sold,
             hidden: false,
-            createdAt: Timestamp.fromMillis(createdAt + (index + 1) * COMMENT_INTERVAL_MS),
+            commentCount: comments.length,
+            createdAt: Timestamp.fromMillis(createdAt),
+            editedAt: null,
         });
-    });
-    await batch.commit();
+    await Promise.all(
+        comments.map(([commenter, text], index) =>
+            createComment({
+                authorId: players[commenter].userId,
+                parentType: "post",
+                parentId: id,
+                text,
+                createdAt: createdAt + (index + 1) * COMMENT_INTERVAL_MS,
+            }),
+        ),
+    );
 }
 
 export async function seedPosts(context) {

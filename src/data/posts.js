@@ -1,0 +1,138 @@
+import { canMarkPostSold } from "@spinward/domain";
+import { useQueryClient } from "@tanstack/react-query";
+import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
+import { collection, query, serverTimestamp, where } from "firebase/firestore";
+import { useEffect, useMemo } from "react";
+
+import { useSession } from "../context/session.js";
+import { useUnblockedRows } from "./blockedUsers.js";
+import { useAction } from "./core/actions.js";
+import { callFunction } from "./core/callFunction.js";
+import { useLiveDocument } from "./core/liveQueries.js";
+import { deleteOwnedDocument, updateOwnedDocument } from "./core/ownedWrites.js";
+import { usePagedQuery } from "./core/serverQueries.js";
+import { clearPostDraft } from "./postDraft.js";
+
+const POST_LISTS_KEY = ["posts"];
+
+/** Builds a query with one equality filter for each value of `filters` that is not null. */
+function buildPostQuery(firestore, filters) {
+    const constraints = Object.entries(filters)
+        .filter(([, value]) => value !== null)
+        .map(([fieldName, value]) => where(fieldName, "==", value));
+    return query(collection(firestore, "posts"), ...constraints);
+}
+
+function findListedPost(queryClient, postId) {
+    return queryClient
+        .getQueriesData({ queryKey: POST_LISTS_KEY })
+        .flatMap(([, list]) => list?.pages.flatMap((page) => page.rows) ?? [])
+        .find((post) => post.id === postId);
+}
+
+/** Replaces a post in every cached list, or removes it when `post` is null, without reading the lists again. */
+function replaceListedPost(queryClient, postId, post) {
+    const replaceInPage = (page) => ({
+        ...page,
+        rows: page.rows.map((row) => (row.id === postId ? post : row)).filter(Boolean),
+    });
+    for (const { queryKey, state } of queryClient.getQueryCache().findAll({ queryKey: POST_LISTS_KEY })) {
+        // Writing a list marks it as valid, so one that awaits a refresh is marked again.
+        const { data: list, dataUpdatedAt, isInvalidated } = state;
+        if (list) {
+            queryClient.setQueryData(
+                queryKey,
+                { ...list, pages: list.pages.map(replaceInPage) },
+                { updatedAt: dataUpdatedAt },
+            );
+        }
+        if (isInvalidated) {
+            queryClient.invalidateQueries({ queryKey, refetchType: "none" });
+        }
+    }
+}
+
+/** The public posts, without those of blocked players. A null `city` or `category` means all. */
+export function usePostFeed({ city, category }) {
+    const feed = usePagedQuery({
+        queryKey: [...POST_LISTS_KEY, "feed", city, category],
+        buildQuery: (firestore) => buildPostQuery(firestore, { hidden: false, city, category }),
+        persist: true,
+    });
+    // An open post that a moderator hides is copied into the cached pages.
+    const rows = useMemo(() => feed.rows.filter((post) => !post.hidden), [feed.rows]);
+    return useUnblockedRows({ ...feed, rows });
+}
+
+/** The user's own posts, hidden ones included. */
+export function useMyPosts() {
+    const { userId } = useSession();
+    return usePagedQuery({
+        queryKey: [...POST_LISTS_KEY, "author", userId],
+        buildQuery: (firestore) => buildPostQuery(firestore, { authorId: userId }),
+        persist: true,
+    });
+}
+
+/** One live post. A list's copy is shown until the server answers, and the lists follow its changes. */
+export function usePost(postId) {
+    const queryClient = useQueryClient();
+    const postQuery = useLiveDocument({ queryKey: ["post", postId], path: `posts/${postId}` });
+    const { data: post, isLive } = postQuery;
+
+    useEffect(() => {
+        if (isLive && post !== undefined) {
+            replaceListedPost(queryClient, postId, post);
+        }
+    }, [queryClient, postId, post, isLive]);
+
+    return post === undefined ? { ...postQuery, data: findListedPost(queryClient, postId) } : postQuery;
+}
+
+/** Publishes `{ draftId, content }` and returns `{ postId }`. */
+export function usePublishPost() {
+    return useAction(
+        async ({ draftId, content }, { firebase, userId }) => {
+            // An unchanged draft repeats its request ID, even after a restart, and is charged once. A changed
+            // draft gets a new one, since the server would answer the old ID with the post that it already has.
+            const requestId = await digestStringAsync(
+                CryptoDigestAlgorithm.SHA256,
+                JSON.stringify([draftId, content]),
+            );
+            const result = await callFunction(firebase, "publishPost", { ...content, requestId });
+            await clearPostDraft(userId);
+            return result;
+        },
+        { invalidates: [POST_LISTS_KEY] },
+    );
+}
+
+export function useEditPost(post) {
+    return useAction(
+        (content, { firebase }) =>
+            updateOwnedDocument(firebase, `posts/${post.id}`, {
+                ...content,
+                sold: post.sold && canMarkPostSold(content),
+                editedAt: serverTimestamp(),
+            }),
+        { invalidates: [POST_LISTS_KEY] },
+    );
+}
+
+export function useSetPostSold(postId, options) {
+    return useAction(
+        (sold, { firebase }) => updateOwnedDocument(firebase, `posts/${postId}`, { sold }),
+        options,
+    );
+}
+
+export function useDeletePost(postId, { onSuccess, ...options }) {
+    const queryClient = useQueryClient();
+    return useAction((_, { firebase }) => deleteOwnedDocument(firebase, `posts/${postId}`), {
+        ...options,
+        onSuccess() {
+            replaceListedPost(queryClient, postId, null);
+            onSuccess();
+        },
+    });
+}

@@ -1,0 +1,7 @@
+import EditPostComposer from "../../components/community/EditPostComposer.jsx";
+import NewPostComposer from "../../components/community/NewPostComposer.jsx";
+
+export default function PostComposerScreen({ route }) {
+    const postId = route.params?.postId;
+    return postId ? <EditPostComposer key={postId} postId={postId} /> : <NewPostComposer />;
+}
