@@ -102,11 +102,12 @@ describe.each(["appStore", "googlePlay"])("the stand-in's %s receipt", (store) =
             PLAY_CLIENT_EMAIL: "billing@spinward.example",
             PLAY_PRIVATE_KEY: privateKey.export({ type: "pkcs8", format: "pem" }),
         });
-        jest.spyOn(globalThis, "fetch").mockImplementation(async (url) =>
-            String(url).endsWith("/token")
+        jest.spyOn(globalThis, "fetch").mockImplementation(async (url) => {
+            const response = url.endsWith("/token")
                 ? Response.json({ access_token: "token" })
-                : Response.json({}, { status: 400 }),
-        );
+                : Response.json({}, { status: 400 });
+            return Object.defineProperty(response, "url", { value: url });
+        });
 
         await expectRefusal(redeemFakeReceipt(), "receipt-invalid");
 
