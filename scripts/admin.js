@@ -7,6 +7,7 @@ import { FieldValue } from "firebase-admin/firestore";
 
 import { getAccountReference } from "../functions/src/core/references.js";
 import { writeTitles } from "../functions/src/core/writeTitles.js";
+import { requestDeletion } from "../functions/src/deletion/requestDeletion.js";
 import { grantDiamonds } from "../functions/src/diamonds/grantDiamonds.js";
 
 const ROLES = ["official", "moderator"];
@@ -16,6 +17,7 @@ const USAGE = `Usage: npm run admin -- <command> --project <project ID>
   grant-role <user> <role>        <role> is ${ROLES.join(" or ")}
   revoke-role <user> <role>
   grant-diamonds <user> <count>   <count> is 1 to ${MAX_GRANT_COUNT}; writes a ledger entry
+  delete-account <user>           permanent; the scheduled clean-up then erases the data
   write-titles                    copies the title table to the titles collection
 
 <user> is an email address or a user ID. Authenticates with Application Default Credentials.`;
@@ -47,6 +49,11 @@ async function runGrantDiamonds(user, countText) {
     return `Red diamonds of ${user}: ${balance} (+${diamondCount})`;
 }
 
+async function runDeleteAccount(user) {
+    await requestDeletion(await findUserId(user), Date.now());
+    return `Account of ${user} closed. The next scheduled clean-up erases its data.`;
+}
+
 async function runWriteTitles() {
     await writeTitles();
     return "Titles written.";
@@ -57,6 +64,7 @@ const COMMANDS = new Map([
     ["grant-role", (user, role) => updateRoles(user, role, FieldValue.arrayUnion)],
     ["revoke-role", (user, role) => updateRoles(user, role, FieldValue.arrayRemove)],
     ["grant-diamonds", runGrantDiamonds],
+    ["delete-account", runDeleteAccount],
     ["write-titles", runWriteTitles],
 ]);
 

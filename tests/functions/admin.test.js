@@ -48,6 +48,14 @@ test("grant-diamonds credits through the ledger and prints the balance", async (
     await expectDiamondBalance(player, 27);
 });
 
+test("delete-account replaces the profile with a tombstone", async () => {
+    const player = await createPlayer();
+
+    await runAdmin("delete-account", player.email);
+
+    expect(Object.keys(await readDocument(`users/${player.userId}`))).toEqual(["deletedAt"]);
+});
+
 test("write-titles copies the title table", async () => {
     await runAdmin("write-titles");
 

@@ -12,7 +12,11 @@ export default function DeleteDraftButton({ tournamentId, onDeleted }) {
     const deletion = useDeleteTournamentDraft({ onSuccess: onDeleted, onError: showErrorMessage });
     return (
         <>
-            <RoundIconButton icon="trash-can-outline" label={t("events.deleteDraft.action")} onPress={() => setIsConfirming(true)} />
+            <RoundIconButton
+                icon="trash-can-outline"
+                label={t("events.deleteDraft.action")}
+                onPress={() => setIsConfirming(true)}
+            />
             <ConfirmSheet
                 danger
                 visible={isConfirming}

@@ -9,9 +9,17 @@ export default function OwnEntryTiles({ entry }) {
     const { t } = useTranslation();
     return (
         <View style={styles.row}>
-            <StatTile color={colors.tertiary} value={formatNumber(entry.tokens)} label={t("events.detail.yourTokens")} />
+            <StatTile
+                color={colors.tertiary}
+                value={formatNumber(entry.tokens)}
+                label={t("events.detail.yourTokens")}
+            />
             <StatTile color={colors.tertiary} value={`#${entry.rank}`} label={t("events.detail.yourRank")} />
-            <StatTile color={colors.tertiary} value={t("events.standings.record", entry)} label={t("events.detail.record")} />
+            <StatTile
+                color={colors.tertiary}
+                value={t("events.standings.record", entry)}
+                label={t("events.detail.record")}
+            />
         </View>
     );
 }

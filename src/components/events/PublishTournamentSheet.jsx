@@ -12,7 +12,10 @@ export default function PublishTournamentSheet({ draft, publication, onConfirm, 
     if (!draft) {
         return null;
     }
-    const amount = t("common.amounts.tokens", { count: draft.startTokens, amount: formatNumber(draft.startTokens) });
+    const amount = t("common.amounts.tokens", {
+        count: draft.startTokens,
+        amount: formatNumber(draft.startTokens),
+    });
     return (
         <ConfirmSheet
             visible

@@ -14,7 +14,12 @@ export default function TournamentAbout({ tournament }) {
     const amount = t("common.amounts.tokens", { count: startTokens, amount: formatNumber(startTokens) });
     const sections = [
         { name: "prizes", icon: "trophy-outline", color: colors.gold, text: prizes },
-        { name: "rules", icon: "hexagon-slice-6", color: colors.tertiary, text: t("events.about.rulesText", { amount }) },
+        {
+            name: "rules",
+            icon: "hexagon-slice-6",
+            color: colors.tertiary,
+            text: t("events.about.rulesText", { amount }),
+        },
     ];
     return (
         <View style={styles.about}>

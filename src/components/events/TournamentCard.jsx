@@ -22,7 +22,11 @@ export default function TournamentCard({ tournament }) {
     return (
         <SurfaceCard
             label={[name, t(`events.status.${status}`), summary].join(", ")}
-            onPress={() => navigation.navigate(status === "draft" ? "TournamentEditor" : "TournamentDetail", { tournamentId })}
+            onPress={() =>
+                navigation.navigate(status === "draft" ? "TournamentEditor" : "TournamentDetail", {
+                    tournamentId,
+                })
+            }
             style={styles.card}
         >
             <View style={styles.poster}>

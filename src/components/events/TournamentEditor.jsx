@@ -54,7 +54,12 @@ export default function TournamentEditor({ tournament }) {
             header="close"
             backdrop="tournament"
             title={t(tournament ? "events.menu.edit" : "events.editor.newTitle")}
-            actions={tournament && isDraft && <DeleteDraftButton tournamentId={tournament.id} onDeleted={editor.closeDeletedDraft} />}
+            actions={
+                tournament &&
+                isDraft && (
+                    <DeleteDraftButton tournamentId={tournament.id} onDeleted={editor.closeDeletedDraft} />
+                )
+            }
             footer={footer}
         >
             <TournamentFields form={editor.form} isDraft={isDraft} />

@@ -18,7 +18,11 @@ export default function TournamentFooter({ tournament, ownEntry }) {
 
     if (tournament.status === "draft") {
         return (
-            <PillButton icon="pencil-outline" label={t("events.menu.edit")} onPress={() => navigation.navigate("TournamentEditor", { tournamentId })} />
+            <PillButton
+                icon="pencil-outline"
+                label={t("events.menu.edit")}
+                onPress={() => navigation.navigate("TournamentEditor", { tournamentId })}
+            />
         );
     }
     if (!listEntrantIds(tournament).includes(userId)) {

@@ -19,7 +19,9 @@ const COMPACT_HEIGHT = 140;
 const TOP_SIZE = 230;
 const MAX_HEADLINE_LENGTH = 24;
 // The scrim belongs to the text, so a name of any length stays readable on a white poster.
-const SCRIM_COLORS = [0, 0.72, 0.84, 0.92].map((opacity) => applyOpacity(colors.surfaceContainerLowest, opacity));
+const SCRIM_COLORS = [0, 0.72, 0.84, 0.92].map((opacity) =>
+    applyOpacity(colors.surfaceContainerLowest, opacity),
+);
 
 /** The poster with the status, name and summary on it. An uploaded poster opens full screen. */
 export default function TournamentHero({ tournament }) {
@@ -36,13 +38,22 @@ export default function TournamentHero({ tournament }) {
                 <View style={styles.badge}>
                     <TournamentStatusBadge status={status} />
                 </View>
-                <AppText role="heading" aria-level={2} variant={name.length > MAX_HEADLINE_LENGTH ? "title" : "headline"} color={colors.white}>
+                <AppText
+                    role="heading"
+                    aria-level={2}
+                    variant={name.length > MAX_HEADLINE_LENGTH ? "title" : "headline"}
+                    color={colors.white}
+                >
                     {name}
                 </AppText>
                 <AppText variant="caption">{summary}</AppText>
             </View>
             {posterUrl && (
-                <PressableSurface label={t("events.detail.viewPoster")} onPress={() => setIsViewerOpen(true)} style={styles.fill} />
+                <PressableSurface
+                    label={t("events.detail.viewPoster")}
+                    onPress={() => setIsViewerOpen(true)}
+                    style={styles.fill}
+                />
             )}
             {posterUrl && isViewerOpen && (
                 <Portal>
@@ -58,5 +69,9 @@ const styles = StyleSheet.create({
     fill: { position: "absolute", inset: 0 },
     top: { position: "absolute", top: -spacing.xxl, right: -spacing.xxl },
     text: { gap: spacing.xs, padding: spacing.lg, paddingTop: spacing.xl },
-    badge: { alignSelf: "flex-start", borderRadius: radii.badge, backgroundColor: colors.surfaceContainerLowest },
+    badge: {
+        alignSelf: "flex-start",
+        borderRadius: radii.badge,
+        backgroundColor: colors.surfaceContainerLowest,
+    },
 });

@@ -21,13 +21,19 @@ export default function TournamentInviteSheet({ tournament: { name, inviteCode: 
     const url = `${useServices().config.publicPagesUrl}/tournament/${code}`;
 
     function handleShare() {
-        Share.share({ message: t("events.invite.shareMessage", { name, code, url }) }).catch(showErrorMessage);
+        Share.share({ message: t("events.invite.shareMessage", { name, code, url }) }).catch(
+            showErrorMessage,
+        );
     }
 
     return (
         <BottomSheet visible={visible} title={t("events.invite.title")} onClose={onClose}>
             <View style={styles.row}>
-                <QrCodePanel value={url} label={t("events.invite.qrLabel")} size={isCompact ? COMPACT_QR_SIZE : QR_SIZE} />
+                <QrCodePanel
+                    value={url}
+                    label={t("events.invite.qrLabel")}
+                    size={isCompact ? COMPACT_QR_SIZE : QR_SIZE}
+                />
             </View>
             <CodeBoxes code={code} />
             <AppText variant="caption" align="center">

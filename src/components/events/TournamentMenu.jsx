@@ -46,19 +46,33 @@ export default function TournamentMenu({ tournament }) {
             label: t("events.menu.edit"),
             onPress: () => navigation.navigate("TournamentEditor", { tournamentId }),
         },
-        isOrganiser && isOpen && { icon: "flag-checkered", label: t("events.finish.action"), onPress: () => setOpenSheet("finish") },
-        !isOrganiser && { icon: "flag-outline", label: t("events.menu.report"), onPress: () => setOpenSheet("safety") },
-        isOpen && listEntrantIds(tournament).includes(userId) && {
-            icon: "exit-run",
-            label: t("events.leave.action"),
-            danger: true,
-            onPress: () => setOpenSheet("leave"),
+        isOrganiser &&
+            isOpen && {
+                icon: "flag-checkered",
+                label: t("events.finish.action"),
+                onPress: () => setOpenSheet("finish"),
+            },
+        !isOrganiser && {
+            icon: "flag-outline",
+            label: t("events.menu.report"),
+            onPress: () => setOpenSheet("safety"),
         },
+        isOpen &&
+            listEntrantIds(tournament).includes(userId) && {
+                icon: "exit-run",
+                label: t("events.leave.action"),
+                danger: true,
+                onPress: () => setOpenSheet("leave"),
+            },
     ];
 
     return (
         <>
-            <RoundIconButton icon="dots-horizontal" label={t("common.moreActions")} onPress={() => setOpenSheet("menu")} />
+            <RoundIconButton
+                icon="dots-horizontal"
+                label={t("common.moreActions")}
+                onPress={() => setOpenSheet("menu")}
+            />
             <ActionSheet visible={openSheet === "menu"} actions={actions} onClose={handleClose} />
             {Object.entries({ finish, leave }).map(([name, action]) => (
                 <ConfirmSheet
@@ -78,7 +92,7 @@ export default function TournamentMenu({ tournament }) {
                 targetType="tournament"
                 targetId={tournamentId}
                 authorId={tournament.organiserId}
-                onClose={handleClose}
+                onDismiss={handleClose}
             />
         </>
     );

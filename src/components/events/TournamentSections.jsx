@@ -57,7 +57,10 @@ export default function TournamentSections({ tournament, standingsQuery, header,
     return (
         <>
             <PagedList
-                query={{ ...(staticContent ? { rows: [] } : { ...standingsQuery, rows }), refetch: onRefresh }}
+                query={{
+                    ...(staticContent ? { rows: [] } : { ...standingsQuery, rows }),
+                    refetch: onRefresh,
+                }}
                 gap={0}
                 renderItem={renderRow}
                 header={
@@ -65,7 +68,12 @@ export default function TournamentSections({ tournament, standingsQuery, header,
                         {header}
                         <ChipRow>
                             {SECTIONS.map((name) => (
-                                <FilterChip key={name} label={t(`events.sections.${name}`)} selected={name === section} onPress={() => setSection(name)} />
+                                <FilterChip
+                                    key={name}
+                                    label={t(`events.sections.${name}`)}
+                                    selected={name === section}
+                                    onPress={() => setSection(name)}
+                                />
                             ))}
                         </ChipRow>
                     </>
@@ -89,7 +97,11 @@ export default function TournamentSections({ tournament, standingsQuery, header,
                     )
                 }
             />
-            <RemoveEntrantSheet tournamentId={tournament.id} entrantId={entrantIdToRemove} onClose={() => setEntrantIdToRemove(null)} />
+            <RemoveEntrantSheet
+                tournamentId={tournament.id}
+                entrantId={entrantIdToRemove}
+                onClose={() => setEntrantIdToRemove(null)}
+            />
         </>
     );
 }

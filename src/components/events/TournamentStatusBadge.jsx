@@ -7,5 +7,7 @@ const COLORS_BY_STATUS = { draft: colors.silver, open: colors.primary, finished:
 
 export default function TournamentStatusBadge({ status, style }) {
     const { t } = useTranslation();
-    return <StatusBadge label={t(`events.status.${status}`)} color={COLORS_BY_STATUS[status]} style={style} />;
+    return (
+        <StatusBadge label={t(`events.status.${status}`)} color={COLORS_BY_STATUS[status]} style={style} />
+    );
 }

@@ -9,6 +9,9 @@ export function useJoinWithMessage(options) {
     return useJoinTournament({
         ...options,
         onSuccess: ({ outcome }) =>
-            showFlashMessage({ message: t(`events.join.${outcome}`), tone: outcome === "alreadyJoined" ? "info" : "success" }),
+            showFlashMessage({
+                message: t(`events.join.${outcome}`),
+                tone: outcome === "alreadyJoined" ? "info" : "success",
+            }),
     });
 }

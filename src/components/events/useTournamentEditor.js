@@ -12,7 +12,14 @@ import { usePublishTournament, useSaveTournament } from "../../data/tournaments.
 import { showErrorMessage, showFlashMessage } from "../layout/flashMessages.js";
 import { useDiscardGuard } from "../modals/useDiscardGuard.js";
 
-const NEW_TOURNAMENT = { name: "", description: "", prizes: "", startTokens: DEFAULT_START_TOKENS, posterUrl: null, status: "draft" };
+const NEW_TOURNAMENT = {
+    name: "",
+    description: "",
+    prizes: "",
+    startTokens: DEFAULT_START_TOKENS,
+    posterUrl: null,
+    status: "draft",
+};
 
 /** The editor's state and actions, for a saved `tournament` or, without one, a new draft. */
 export function useTournamentEditor(tournament) {
@@ -44,7 +51,9 @@ export function useTournamentEditor(tournament) {
     function saveFields(fields) {
         saving.mutate(buildRequest(fields), {
             onSuccess() {
-                showFlashMessage({ message: t(isDraft ? "events.editor.draftSaved" : "events.editor.saved") });
+                showFlashMessage({
+                    message: t(isDraft ? "events.editor.draftSaved" : "events.editor.saved"),
+                });
                 guard.allowLeave();
                 navigation.goBack();
             },

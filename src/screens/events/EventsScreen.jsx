@@ -41,9 +41,19 @@ export default function EventsScreen({ navigation }) {
             header="tab"
             backdrop="tournament"
             title={t("app.tabs.Events")}
-            actions={<BalancePill currency="diamonds" amount={account.redDiamonds} onPress={() => navigation.navigate("Shop")} />}
+            actions={
+                <BalancePill
+                    currency="diamonds"
+                    amount={account.redDiamonds}
+                    onPress={() => navigation.navigate("Shop")}
+                />
+            }
             toolbar={
-                <UnderlineTabs tabs={TABS.map((value) => ({ value, label: t(`events.tabs.${value}`) }))} value={tab} onChange={setTab} />
+                <UnderlineTabs
+                    tabs={TABS.map((value) => ({ value, label: t(`events.tabs.${value}`) }))}
+                    value={tab}
+                    onChange={setTab}
+                />
             }
             updatedAt={(showsBrackets ? bracketsQuery : tournamentsQuery).updatedAt}
             scroll={showsBrackets}
@@ -56,7 +66,13 @@ export default function EventsScreen({ navigation }) {
                     query={tournamentsQuery}
                     header={<EventsActions />}
                     renderItem={renderTournament}
-                    empty={<EmptyState color={colors.tertiary} title={t("events.empty.title")} message={t("events.empty.message")} />}
+                    empty={
+                        <EmptyState
+                            color={colors.tertiary}
+                            title={t("events.empty.title")}
+                            message={t("events.empty.message")}
+                        />
+                    }
                 />
             )}
         </ScreenLayout>

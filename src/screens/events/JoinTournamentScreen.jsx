@@ -62,7 +62,9 @@ export default function JoinTournamentScreen({ navigation, route }) {
             scroll
             backdrop="tournament"
             title={t("events.join.title")}
-            footer={<PillButton label={t("events.join.action")} pending={join.isPending} onPress={handleJoin} />}
+            footer={
+                <PillButton label={t("events.join.action")} pending={join.isPending} onPress={handleJoin} />
+            }
         >
             <SurfaceCard>
                 <AppText color={colors.onSurfaceVariant}>{t("events.join.instructions")}</AppText>

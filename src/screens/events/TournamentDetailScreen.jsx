@@ -45,11 +45,19 @@ export default function TournamentDetailScreen({ navigation, route }) {
             updatedAt={standingsQuery.updatedAt}
             actions={
                 <>
-                    {isOpen && <RoundIconButton icon="share-variant-outline" label={t("events.invite.title")} onPress={handleInvite} />}
+                    {isOpen && (
+                        <RoundIconButton
+                            icon="share-variant-outline"
+                            label={t("events.invite.title")}
+                            onPress={handleInvite}
+                        />
+                    )}
                     {tournament && <TournamentMenu tournament={tournament} />}
                 </>
             }
-            footer={tournament && !isFinished && <TournamentFooter tournament={tournament} ownEntry={ownEntry} />}
+            footer={
+                tournament && !isFinished && <TournamentFooter tournament={tournament} ownEntry={ownEntry} />
+            }
         >
             <QueryBoundary
                 query={{ ...tournamentQuery, refetch: handleRefresh }}
@@ -58,7 +66,12 @@ export default function TournamentDetailScreen({ navigation, route }) {
                         <SkeletonCard imageHeight={SKELETON_POSTER_HEIGHT} />
                     </SkeletonGroup>
                 }
-                removed={<RemovedState title={t("events.detail.closedTitle")} message={t("events.detail.closedMessage")} />}
+                removed={
+                    <RemovedState
+                        title={t("events.detail.closedTitle")}
+                        message={t("events.detail.closedMessage")}
+                    />
+                }
             >
                 {() => (
                     <TournamentSections
@@ -77,7 +90,11 @@ export default function TournamentDetailScreen({ navigation, route }) {
                 )}
             </QueryBoundary>
             {isOpen && (
-                <TournamentInviteSheet tournament={tournament} visible={showsInvite} onClose={() => navigation.setParams({ showsInvite: undefined })} />
+                <TournamentInviteSheet
+                    tournament={tournament}
+                    visible={showsInvite}
+                    onClose={() => navigation.setParams({ showsInvite: undefined })}
+                />
             )}
         </ScreenLayout>
     );
