@@ -67,6 +67,7 @@ export default defineConfig([
     globalIgnores(["**/dist/", "**/.expo/", ".cache/", "screenshots/", "test-results/"]),
     expoConfig,
     {
+        languageOptions: { ecmaVersion: "latest" },
         linterOptions: { reportUnusedDisableDirectives: "error" },
         rules: {
             eqeqeq: "error",

@@ -50,6 +50,7 @@ function createPhoneProject(platform) {
         preset: `jest-expo/${platform}`,
         testMatch: ["<rootDir>/{src,dev}/**/*.test.jsx"],
         modulePathIgnorePatterns: ["<rootDir>/.cache/"],
+        transform: { "\\.[jt]sx?$": ["<rootDir>/tests/support/phone/babelTransformer.cjs", { platform }] },
         resolver: "react-native-worklets/jest/resolver",
         setupFilesAfterEnv: ["<rootDir>/tests/support/setup/phone.js"],
         moduleNameMapper: mapToNodeBuilds([
@@ -60,6 +61,7 @@ function createPhoneProject(platform) {
             "@firebase/firestore",
             "@firebase/functions",
             "@firebase/util",
+            "uuid",
         ]),
         transformIgnorePatterns: [
             `/node_modules/(?!(${[...REACT_NATIVE_PACKAGES, ...ES_MODULE_PACKAGES].join("|")}))`,
