@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { render, screen } from "@testing-library/react-native";
+import { cleanup, render } from "@testing-library/react-native";
 import { deleteApp, getApps } from "firebase/app";
 import { signInWithEmailAndPassword } from "firebase/auth";
 import { Linking } from "react-native";
@@ -8,13 +8,8 @@ import { host, ports } from "../../../dev/environment.js";
 import App from "../../../src/App.jsx";
 import { secureStoreItems } from "./fakeSecureStore.js";
 
-let isAppMounted = false;
-
 async function stopApp() {
-    if (isAppMounted) {
-        screen.unmount();
-        isAppMounted = false;
-    }
+    cleanup();
     await Promise.all(getApps().map(deleteApp));
 }
 
@@ -39,6 +34,5 @@ export async function renderApp({ player, path, services: serviceOverrides } = {
     }
     Linking.getInitialURL.mockResolvedValue(path ? `${services.config.publicPagesUrl}${path}` : null);
     render(<App services={services} />);
-    isAppMounted = true;
     return services;
 }
