@@ -17,7 +17,11 @@ function getCachePath(sourceText, sourcePath, { rootDir, cacheDirectory }, platf
         sourceText,
         PLATFORM_REFERENCE_PATTERN.test(sourceText) && platform,
     ];
-    return path.join(cacheDirectory, "packages", createHash("sha1").update(keyParts.join("\0")).digest("hex"));
+    return path.join(
+        cacheDirectory,
+        "packages",
+        createHash("sha1").update(keyParts.join("\0")).digest("hex"),
+    );
 }
 
 /** Another worker may read the file at any time, so it appears whole or not at all. */

@@ -6,7 +6,9 @@ export const secureStoreItems = new Map();
 
 function checkKey(key) {
     if (!KEY_PATTERN.test(key)) {
-        throw new Error(`SecureStore key "${key}" has a character other than letters, digits, ".", "-" and "_".`);
+        throw new Error(
+            `SecureStore key "${key}" has a character other than letters, digits, ".", "-" and "_".`,
+        );
     }
 }
 

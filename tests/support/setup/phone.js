@@ -2,6 +2,7 @@ import "react-native-gesture-handler/jestSetup";
 import "./mainProject.js";
 import "../phone/deviceEvents.js";
 import { format } from "node:util";
+import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import { isUnexpectedConsoleMessage } from "../consoleMessages.js";
 
@@ -15,11 +16,19 @@ for (const name of ["PluralRules", "RelativeTimeFormat", "Segmenter", "ListForma
 // The screens wait for the emulators, which are shared with the other test workers.
 configure({ asyncUtilTimeout: 20_000 });
 
+// The query cache's seven-day expiry timers must not keep the test process alive.
+timeoutManager.setTimeoutProvider({
+    setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+    setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+    clearTimeout,
+    clearInterval,
+});
+
 beforeEach(() => {
-    // Server responses update the screens at any time, so no act() scope can contain them.
-    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     for (const method of ["warn", "error"]) {
-        jest.spyOn(console, method).mockImplementation((...values) => consoleMessages.push(format(...values)));
+        jest.spyOn(console, method).mockImplementation((...values) =>
+            consoleMessages.push(format(...values)),
+        );
     }
 });
 
@@ -30,16 +39,25 @@ afterEach(() => {
 jest.mock("expo-constants", () => {
     const actualModule = jest.requireActual("expo-constants");
     const expoConfig = require("../../../dev/app.config.js").default;
-    return { ...actualModule, __esModule: true, default: { ...actualModule.default, expoConfig, executionEnvironment: "standalone" } };
+    return {
+        ...actualModule,
+        __esModule: true,
+        default: { ...actualModule.default, expoConfig, executionEnvironment: "standalone" },
+    };
 });
 
 jest.mock("@react-native-async-storage/async-storage", () =>
     require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 
-jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
+jest.mock("@react-native-community/netinfo", () =>
+    require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
 
-jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+jest.mock(
+    "react-native-safe-area-context",
+    () => require("react-native-safe-area-context/jest/mock").default,
+);
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 
@@ -62,6 +80,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 jest.mock("expo-crypto", () => ({
     ...jest.requireActual("expo-crypto"),
     randomUUID: () => require("node:crypto").randomUUID(),
+    digestStringAsync: async (algorithm, text) =>
+        require("node:crypto").createHash(algorithm.replace("-", "")).update(text).digest("hex"),
 }));
 
 jest.mock("expo-secure-store", () => require("../phone/fakeSecureStore.js"));
