@@ -32,18 +32,18 @@ function compactQuery(query) {
 }
 
 /** Serialises the most recently updated queries that fit into one AsyncStorage entry. */
-export function serializeCache(cache) {
+function serializeCache(cache) {
     const candidates = cache.clientState.queries
         .map(compactQuery)
         .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
     const queries = [];
     let totalLength = 0;
     for (const query of candidates) {
-        totalLength += JSON.stringify(query).length;
-        if (totalLength > MAX_PERSISTED_LENGTH) {
-            break;
+        const queryLength = JSON.stringify(query).length;
+        if (totalLength + queryLength <= MAX_PERSISTED_LENGTH) {
+            totalLength += queryLength;
+            queries.push(query);
         }
-        queries.push(query);
     }
     return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
 }
