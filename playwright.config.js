@@ -9,7 +9,7 @@ function createScreenshotProject(language) {
         testMatch: "*.scenes.js",
         dependencies: ["seed"],
         timeout: 240_000,
-        use: { locale: language },
+        use: { locale: language, reducedMotion: "reduce" },
     };
 }
 
@@ -26,16 +26,10 @@ export default defineConfig({
         actionTimeout: 30_000,
         screenshot: "only-on-failure",
     },
-    webServer: {
-        command: "node scripts/preview.js",
-        url: CONTEXT_OPTIONS.baseURL,
-        reuseExistingServer: true,
-        timeout: 900_000,
-        gracefulShutdown: { signal: "SIGINT", timeout: 5000 },
-    },
+    globalSetup: "./tests/support/browser/globalSetup.js",
     projects: [
         { name: "e2e", testDir: "tests/e2e", testMatch: "*.spec.js" },
-        { name: "seed", testDir: "tests/screenshots", testMatch: "seed.setup.js" },
+        { name: "seed", testDir: "tests/screenshots", testMatch: "seed.setup.js", timeout: 300_000 },
         createScreenshotProject("en"),
         createScreenshotProject("zh-TW"),
     ],

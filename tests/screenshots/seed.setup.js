@@ -1,8 +1,4 @@
-import { seedScene } from "../../dev/seed/index.js";
 import { test } from "../support/browser/fixtures.js";
-import { clearProject } from "../support/emulatorData.js";
+import { resetToSeedData } from "../support/resetToSeedData.js";
 
-test("the main project holds only the seed data", async () => {
-    await clearProject();
-    await seedScene();
-});
+test("the main project holds only the seed data", () => resetToSeedData());

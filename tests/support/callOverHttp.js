@@ -42,3 +42,8 @@ export async function callOverHttp(player, functionName, data = {}) {
     const { result } = await postJson(getFunctionUrl(functionName), { data }, headers);
     return result;
 }
+
+/** The emulator takes one request at a time, so an answer means that the triggers queued before it have run. */
+export async function waitForQueuedTriggers() {
+    await callOverHttp(null, "benchmarkFloor");
+}

@@ -47,10 +47,10 @@ export async function failBackend(page) {
         if (!request.url().includes("/Listen/channel")) {
             return route.abort();
         }
-        // Reads share one stream. The rules deny each new target once it names an unknown collection.
+        // Reads share one stream. The server rejects each new target that names a reserved collection ID.
         const postData = request
             .postData()
-            ?.replace(/(collectionId%22%3A%22|%2Fdocuments%2F)/g, "$1unknown-");
+            ?.replace(/(collectionId%22%3A%22|%2Fdocuments%2F)([A-Za-z]+)/g, "$1__$2__");
         return route.fallback({ postData });
     });
     return () => {
