@@ -1,5 +1,5 @@
 import { MINUTE_MS } from "@spinward/domain";
-import { useIsMutating, useQueryClient } from "@tanstack/react-query";
+import { useQueryClient } from "@tanstack/react-query";
 import { signOut } from "firebase/auth";
 import { useEffect, useState } from "react";
 
@@ -10,9 +10,6 @@ import { callFunction } from "./core/callFunction.js";
 import { startQueryPersistence } from "./core/queryClient.js";
 import { useServerQuery } from "./core/serverQueries.js";
 import { watchSession } from "./watchSession.js";
-
-/** While an action with this `mutationKey` runs, the sign-in screens stay mounted. */
-export const AUTHENTICATION_MUTATION_KEY = ["authentication"];
 
 /** Returns the current session, or null before the first one is known. Keeps the caches to one user. */
 export function useSessionState() {
@@ -51,10 +48,6 @@ export function useSessionState() {
     }, [services, queryClient]);
 
     return session;
-}
-
-export function useIsAuthenticating() {
-    return useIsMutating({ mutationKey: AUTHENTICATION_MUTATION_KEY }) > 0;
 }
 
 /** Signs out, also offline. The keychain and the user's caches are cleared in response. */

@@ -7,7 +7,6 @@ import { PaperProvider } from "react-native-paper";
 
 import { useServices } from "../context/services.js";
 import { useSession } from "../context/session.js";
-import { useIsAuthenticating } from "../data/session.js";
 import { navigationTheme, paperTheme } from "../theme/theme.js";
 import { createLinking } from "./linking.js";
 import { ROUTES_BY_STATUS } from "./routes.js";
@@ -18,10 +17,9 @@ export default function RootNavigator() {
     const { t } = useTranslation();
     const { config } = useServices();
     const { status } = useSession();
-    const isAuthenticating = useIsAuthenticating();
     const navigation = useNavigationContainerRef();
     const linking = useMemo(() => createLinking(config.publicPagesUrl), [config]);
-    const routes = ROUTES_BY_STATUS[isAuthenticating && status !== "ready" ? "signedOut" : status];
+    const routes = ROUTES_BY_STATUS[status];
 
     // A bracket opened from a link while signed out has no screen beneath it.
     function handleUnhandledAction(action) {
