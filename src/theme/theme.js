@@ -12,6 +12,7 @@ export const colors = {
     ...scheme,
     ...accents.colors,
     card: applyOpacity(scheme.background, 0.6),
+    flatCard: applyOpacity(scheme.surfaceContainerHigh, 0.7),
     cardBorder: applyOpacity(white, 0.14),
     control: applyOpacity(white, 0.06),
     controlBorder: applyOpacity(white, 0.22),

@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
         borderLeftWidth: 1,
         borderRightWidth: 1,
         borderColor: colors.cardBorder,
-        backgroundColor: colors.control,
+        backgroundColor: colors.flatCard,
     },
     first: {
         paddingTop: spacing.xs,

@@ -5,7 +5,7 @@ import AppText from "./AppText.jsx";
 import SpinMotion from "./SpinMotion.jsx";
 import SpinningTop from "./SpinningTop.jsx";
 
-const INITIAL_TO_SIZE_RATIO = 0.3;
+const INITIAL_TO_SIZE_RATIO = 0.32;
 
 /**
  * A player's decorative top. Colour and blade count derive from `userId`; `color` overrides the colour.

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "../../theme/theme.js";
@@ -11,9 +12,11 @@ const ICONS = { back: "chevron-left", close: "close" };
 export default function StackHeader({ kind, title, actions, onBack, backLabel }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    const [actionsWidth, setActionsWidth] = useState(sizes.touchTarget);
+    // The leading side mirrors the actions' width, which centres the title until the title needs that room.
     return (
         <View style={styles.header}>
-            <View style={styles.side}>
+            <View style={[styles.leading, { flexBasis: actionsWidth }]}>
                 <RoundIconButton
                     icon={ICONS[kind]}
                     label={backLabel ?? t(`common.${kind}`)}
@@ -32,20 +35,28 @@ export default function StackHeader({ kind, title, actions, onBack, backLabel })
                     {title}
                 </AppText>
             ) : null}
-            <View style={[styles.side, styles.actions]}>{actions}</View>
+            <View style={styles.trailing}>
+                <View
+                    onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}
+                    style={styles.actions}
+                >
+                    {actions}
+                </View>
+            </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     header: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-    side: {
-        flexGrow: 1,
+    leading: { flexGrow: 1, flexShrink: 1000, minWidth: sizes.touchTarget },
+    trailing: { flexGrow: 1, alignItems: "flex-end" },
+    actions: {
         flexDirection: "row",
         alignItems: "center",
+        justifyContent: "flex-end",
         gap: spacing.sm,
         minWidth: sizes.touchTarget,
     },
-    actions: { justifyContent: "flex-end" },
     title: { flexShrink: 1, lineHeight: 22 },
 });
