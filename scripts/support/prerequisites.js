@@ -4,7 +4,8 @@ import { execa } from "execa";
 import which from "which";
 import { CommandError } from "./runCommand.js";
 
-const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell comes first because it opens a page without building the browser window.
+const CHROMIUM_COMMANDS = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 export async function checkEmulatorPrerequisites() {
     if (!which.sync("firebase", { nothrow: true })) {
