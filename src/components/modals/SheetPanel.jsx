@@ -52,17 +52,18 @@ export default function SheetPanel({ title, label = title, footer, onClose, chil
             style={[styles.overlay, fadeStyle]}
         >
             <BlurView intensity={8} tint="dark" style={styles.overlay} />
-            <Pressable
-                role="button"
-                aria-label={t("common.dismiss")}
-                onPress={onClose}
-                style={[styles.overlay, styles.scrim]}
-            />
+            <View style={[styles.overlay, styles.scrim]} />
             <KeyboardAvoidingView
                 behavior="padding"
                 keyboardVerticalOffset={-insets.bottom}
-                style={[styles.frame, { paddingTop: insets.top + spacing.xxl }]}
+                style={styles.fill}
             >
+                <Pressable
+                    role="button"
+                    aria-label={t("common.dismiss")}
+                    onPress={onClose}
+                    style={[styles.fill, { minHeight: insets.top + spacing.xxl }]}
+                />
                 <Animated.View
                     style={[styles.panel, { paddingBottom: insets.bottom + spacing.lg }, slideStyle]}
                 >
@@ -104,7 +105,7 @@ export default function SheetPanel({ title, label = title, footer, onClose, chil
 const styles = StyleSheet.create({
     overlay: { position: "absolute", inset: 0, overflow: "hidden" },
     scrim: { backgroundColor: colors.backdrop },
-    frame: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+    fill: { flex: 1 },
     panel: {
         flexShrink: 1,
         borderTopLeftRadius: radii.sheet,
