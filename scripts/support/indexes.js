@@ -15,7 +15,7 @@ export function parseReportedIndex({ name, queryScope, fields }) {
 }
 
 /** Returns one line that identifies an index, such as "posts (COLLECTION): city ASCENDING, createdAt DESCENDING". */
-export function formatIndex({ collectionGroup, queryScope, fields }) {
+function formatIndex({ collectionGroup, queryScope, fields }) {
     const fieldList = fields.map(
         ({ fieldPath, order, arrayConfig }) => `${fieldPath} ${order ?? arrayConfig}`,
     );

@@ -11,7 +11,7 @@ export function registerCleanup(cleanupTask) {
     cleanupTasks.push(cleanupTask);
 }
 
-export function exitCommand(exitCode) {
+function exitCommand(exitCode) {
     exitPromise ??= (async () => {
         while (cleanupTasks.length > 0) {
             await Promise.resolve().then(cleanupTasks.pop()).catch(console.error);
