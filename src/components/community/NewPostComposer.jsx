@@ -6,7 +6,7 @@ import ScreenLayout from "../layout/ScreenLayout.jsx";
 import NewPostForm from "./NewPostForm.jsx";
 
 /** Loads the stored draft, then shows the form for a new post. */
-export default function NewPostComposer() {
+export default function NewPostComposer({ feedFilters }) {
     const { t } = useTranslation();
     const { draft, isLoaded } = useStoredPostDraft();
     const [isDiscarded, setIsDiscarded] = useState(false);
@@ -17,6 +17,7 @@ export default function NewPostComposer() {
         <NewPostForm
             key={isDiscarded}
             storedDraft={isDiscarded ? null : draft}
+            feedFilters={feedFilters}
             onDiscard={() => setIsDiscarded(true)}
         />
     );

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { DIAMOND_PRICES } from "@spinward/domain";
+import { CITY_CODES, DIAMOND_PRICES, getAllowedPostCategories } from "@spinward/domain";
 import { randomUUID } from "expo-crypto";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,19 +16,26 @@ import { usePostForm } from "./usePostForm.js";
 
 const PRICE = DIAMOND_PRICES.post;
 
-/** Writes a post, starting from `storedDraft` when there is one. `onDiscard` asks for an empty form instead. */
-export default function NewPostForm({ storedDraft, onDiscard }) {
+function buildEmptyDraft(feedFilters, { profile, account }) {
+    const category = getAllowedPostCategories(account.roles).includes(feedFilters.category)
+        ? feedFilters.category
+        : null;
+    const city = CITY_CODES.includes(feedFilters.city) ? feedFilters.city : profile.homeCity;
+    return { draftId: randomUUID(), fields: { category, city, title: "", body: "" }, photos: [] };
+}
+
+/**
+ * Writes a post, starting from `storedDraft`, or else from the category and city in `feedFilters`.
+ * `onDiscard` asks for a form without the stored draft.
+ */
+export default function NewPostForm({ storedDraft, feedFilters, onDiscard }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { profile } = useSession();
-    const [draftId] = useState(() => storedDraft?.draftId ?? randomUUID());
+    const session = useSession();
+    const [initialDraft] = useState(() => storedDraft ?? buildEmptyDraft(feedFilters, session));
+    const { draftId } = initialDraft;
     const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-    const { form, uploads } = usePostForm(
-        storedDraft ?? {
-            fields: { category: null, city: profile.homeCity, title: "", body: "" },
-            photos: [],
-        },
-    );
+    const { form, uploads } = usePostForm(initialDraft);
     const hasContent = usePostDraftAutosave({ draftId, form, photos: uploads.photos });
     const publication = usePublishPost();
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { canMarkPostSold } from "@spinward/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,6 +18,7 @@ import PostHeader from "./PostHeader.jsx";
 /** A whole post. Its images open the viewer. */
 export default function PostArticle({ post }) {
     const { t } = useTranslation();
+    const isFocused = useIsFocused();
     // The viewer keeps the URLs that it opened with, so a live edit cannot remove the current page.
     const [viewerProps, setViewerProps] = useState(null);
 
@@ -46,7 +48,7 @@ export default function PostArticle({ post }) {
                     message={t("community.detail.tradeNotice")}
                 />
             )}
-            {viewerProps && (
+            {isFocused && viewerProps && (
                 <Portal>
                     <ImageViewer {...viewerProps} onClose={() => setViewerProps(null)} />
                 </Portal>

@@ -18,7 +18,7 @@ function PostCard({ post }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const hasImages = post.imageUrls.length > 0;
-    const excerpt = post.body.replace(/\s+/g, " ").slice(0, EXCERPT_LENGTH);
+    const excerpt = post.body.split("\n\n")[0].replace(/\s+/g, " ").slice(0, EXCERPT_LENGTH);
 
     return (
         <SurfaceCard role="article" style={styles.card}>

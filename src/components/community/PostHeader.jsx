@@ -1,7 +1,8 @@
+import { MINUTE_MS } from "@spinward/domain";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { getServerTime } from "../../data/core/serverTime.js";
+import { useServerTime } from "../../data/core/serverTime.js";
 import { colors, spacing } from "../../theme/theme.js";
 import { formatRelativeTime } from "../../utils/formatting.js";
 import StatusBadge from "../common/StatusBadge.jsx";
@@ -12,10 +13,11 @@ import { CATEGORY_VISUALS } from "./categoryVisuals.js";
 /** A post's author, city, age, category and states. */
 export default function PostHeader({ post }) {
     const { t } = useTranslation();
+    const now = useServerTime(MINUTE_MS);
     const isCompact = useIsCompactScreen();
     const caption = t("community.byline", {
         city: t(`cities.${post.city}`),
-        time: formatRelativeTime(post.createdAt, getServerTime()),
+        time: formatRelativeTime(post.createdAt, now),
     });
     const categoryBadge = (
         <StatusBadge

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, radii, spacing } from "../../theme/theme.js";
 import AppText from "../common/AppText.jsx";
@@ -17,7 +17,7 @@ import { getContainedSize } from "./viewerGeometry.js";
 export default function ImageViewer({ urls, initialIndex, onClose }) {
     const { t } = useTranslation();
     const insets = useSafeAreaInsets();
-    const { width, height } = useSafeAreaFrame();
+    const { width, height } = useWindowDimensions();
     const [index, setIndex] = useState(initialIndex);
     const [aspectRatios, setAspectRatios] = useState({});
     const viewport = { width, height };

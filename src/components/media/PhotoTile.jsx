@@ -20,7 +20,7 @@ export default function PhotoTile({ photo, index, photoCount, disabled, onRetry,
     function renderFailure() {
         if (PERMANENT_FAILURE_REASONS.includes(photo.error.reason)) {
             return (
-                <View style={[styles.overlay, styles.failure]}>
+                <View style={[styles.overlay, styles.failure, styles.opaque]}>
                     <AppIcon name="image-broken-variant" color={colors.error} />
                     <AppText variant="badge" color={colors.error} align="center">
                         {t("community.media.unusable")}
@@ -120,6 +120,7 @@ const styles = StyleSheet.create({
         borderColor: colors.error,
         backgroundColor: applyOpacity(colors.background, 0.88),
     },
+    opaque: { backgroundColor: colors.background },
     progress: { alignSelf: "stretch" },
     coverBadge: {
         position: "absolute",

@@ -22,7 +22,7 @@ export default function CommunityScreen({ navigation }) {
     const [filters, setFilters] = useState(NO_FILTERS);
     const feed = usePostFeed(filters);
     const isFiltered = filters.city !== null || filters.category !== null;
-    const handleCompose = () => navigation.navigate("PostComposer");
+    const handleCompose = () => navigation.navigate("PostComposer", filters);
 
     const actions = (
         <>

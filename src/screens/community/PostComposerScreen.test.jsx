@@ -5,7 +5,7 @@ import { Linking } from "react-native";
 
 import { createPlayer } from "../../../dev/seed/createPlayer.js";
 import { callOverHttp } from "../../../tests/support/callOverHttp.js";
-import { expectDiamondBalance } from "../../../tests/support/diamonds.js";
+import { expectDiamondBalance, readLedger } from "../../../tests/support/diamonds.js";
 import { uploadTestImage } from "../../../tests/support/images.js";
 import { renderApp } from "../../../tests/support/phone/renderApp.jsx";
 import { savePostDraft } from "../../data/postDraft.js";
@@ -138,4 +138,46 @@ test("a photo that the server has deleted is uploaded again before the post is p
 
     await screen.findByText("Post published");
     await expectDiamondBalance(player, 0);
+});
+
+test("a retry after a lost response charges the last diamond once", async () => {
+    await openComposer([]);
+    const publishButton = await findButton(/^Publish/);
+    const sendRequest = fetch;
+    const fetchSpy = jest.spyOn(globalThis, "fetch").mockImplementation(async (url, options) => {
+        const response = await sendRequest(url, options);
+        return String(url).endsWith("/publishPost")
+            ? Promise.reject(new Error("Connection reset"))
+            : response;
+    });
+    fireEvent.press(publishButton);
+    await screen.findByText(/Couldn't reach Spinward/);
+    fetchSpy.mockRestore();
+
+    await openComposer();
+    fireEvent.press(await findButton(/^Publish/));
+
+    await screen.findByText("Post published");
+    expect((await readLedger(player)).map((entry) => entry.delta)).toEqual([1, -1]);
+});
+
+test("a published post leaves no draft", async () => {
+    await openComposer([]);
+    fireEvent.press(await findButton(/^Publish/));
+    await screen.findByText("Post published");
+
+    await openComposer();
+
+    expect(await screen.findByLabelText("Title")).toHaveDisplayValue("");
+});
+
+test("Start over empties the form and deletes the draft's uploads", async () => {
+    await openComposer([{ localUri: "file:///0", url: "a.jpg", uploadedAt: Date.now() }]);
+
+    fireEvent.press(await findButton("Start over"));
+    fireEvent.press(await findButton("Discard"));
+
+    await screen.findByText("0 / 9");
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue("");
+    expect(mediaStore.remove).toHaveBeenCalledWith("a.jpg");
 });

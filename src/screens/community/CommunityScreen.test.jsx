@@ -1,0 +1,75 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { getFirestore } from "firebase-admin/firestore";
+import { Platform } from "react-native";
+
+import { createPlayer } from "../../../dev/seed/createPlayer.js";
+import { pressAndroidBack, setNetworkConnected } from "../../../tests/support/phone/deviceEvents.js";
+import { renderApp } from "../../../tests/support/phone/renderApp.jsx";
+import { createPost } from "../../../tests/support/posts.js";
+
+async function pressControl(role, name) {
+    fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+// Other tests write to the same feed, so each title contains its author's unique nickname.
+async function createAuthorWithPost(fields) {
+    const author = await createPlayer();
+    const title = `Post by ${author.nickname}`;
+    return { author, title, postId: await createPost(author, { title, city: "TW-TTT", ...fields }) };
+}
+
+test("the feed omits hidden posts and the posts of blocked players", async () => {
+    const reader = await createPlayer();
+    const visible = await createAuthorWithPost({ category: "showcase" });
+    const hidden = await createAuthorWithPost({ category: "showcase", hidden: true });
+    const blocked = await createAuthorWithPost({ category: "showcase" });
+    await getFirestore()
+        .doc(`users/${reader.userId}/blockedUsers/${blocked.author.userId}`)
+        .set({ createdAt: new Date() });
+    await renderApp({ player: reader, path: "/community" });
+
+    await pressControl("radio", "New products");
+
+    await screen.findByText(visible.author.nickname);
+    expect(screen.queryByText(hidden.title)).toBeNull();
+    expect(screen.queryByText(blocked.title)).toBeNull();
+});
+
+test("a listed post opens without a connection", async () => {
+    const { author, title } = await createAuthorWithPost();
+    await renderApp({ player: author, path: "/my-posts" });
+    await screen.findByText(title);
+
+    setNetworkConnected(false);
+    await pressControl("button", new RegExp(title));
+
+    expect(await screen.findByRole("heading", { name: title })).toBeOnTheScreen();
+});
+
+test("a new post starts in the feed's city and category", async () => {
+    await renderApp({ player: await createPlayer(), path: "/community" });
+    await pressControl("button", "City: All cities");
+    await pressControl("radio", "Hualien");
+    await screen.findByText("Nothing posted yet");
+    await pressControl("radio", "Mods");
+
+    await pressControl("button", "New post");
+
+    await screen.findByLabelText("Title");
+    expect(screen.getByRole("radio", { name: "Mods" })).toBeChecked();
+    expect(screen.getByText("Hualien")).toBeOnTheScreen();
+});
+
+test("closing the photo viewer, by the back button on Android, keeps the post open", async () => {
+    const imageUrls = ["https://media.example.com/u/a.jpg", "https://media.example.com/u/b.jpg"];
+    const { author, title, postId } = await createAuthorWithPost({ imageUrls, hidden: true });
+    await renderApp({ player: author, path: `/post/${postId}` });
+    await pressControl("button", "Photo 1 of 2");
+    await pressControl("button", "Next photo");
+    await screen.findByText("2 / 2");
+
+    await Platform.select({ android: pressAndroidBack, ios: () => pressControl("button", "Close") })();
+
+    expect(await screen.findByRole("heading", { name: title })).toBeOnTheScreen();
+    expect(screen.queryByText("2 / 2")).toBeNull();
+});
