@@ -1,0 +1,70 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { createFakeScanner } from "../../../dev/fakeScanner.js";
+import { createPlayer } from "../../../dev/seed/createPlayer.js";
+import { createTournament } from "../../../dev/seed/createTournament.js";
+import { readDocument, updateDocument } from "../../../tests/support/documents.js";
+import { renderApp } from "../../../tests/support/phone/renderApp.jsx";
+
+async function pressButton(name) {
+    fireEvent.press((await screen.findAllByRole("button", { name })).at(-1));
+}
+
+async function renderOwnTournament(fields) {
+    const player = await createPlayer();
+    const { tournamentId } = await createTournament({ organiserId: player.userId, ...fields });
+    await renderApp({ player, path: "/events" });
+    await pressButton(/^Club Cup/);
+    return `tournaments/${tournamentId}`;
+}
+
+test("the organiser's edit of a published tournament is saved", async () => {
+    const path = await renderOwnTournament();
+    await pressButton("More actions");
+    await pressButton("Edit tournament");
+
+    fireEvent.changeText(await screen.findByLabelText("Prizes"), " A trophy ");
+    await pressButton("Save");
+
+    await screen.findByText("Changes saved");
+    expect((await readDocument(path)).prizes).toBe("A trophy");
+});
+
+test("a draft is deleted after a confirmation", async () => {
+    const path = await renderOwnTournament({ status: "draft" });
+
+    await pressButton("Delete draft");
+    await pressButton("Delete");
+
+    expect(await screen.findByText("No tournaments yet")).toBeOnTheScreen();
+    expect(await readDocument(path)).toBeUndefined();
+});
+
+test("a tournament that its organiser finishes moves to Finished", async () => {
+    const player = await createPlayer();
+    const { tournamentId } = await createTournament({
+        organiserId: "other",
+        entries: [{ userId: player.userId }],
+    });
+    await renderApp({ player, path: "/events" });
+    await screen.findByText("Entered");
+
+    await updateDocument(`tournaments/${tournamentId}`, { status: "finished" });
+
+    expect(await screen.findByRole("button", { name: /^Club Cup, Finished/ })).toBeOnTheScreen();
+});
+
+test("the scanner explains a foreign QR code, then joins with a tournament's", async () => {
+    const { inviteCode } = await createTournament({ organiserId: "other", startTokens: 50 });
+    const scanner = createFakeScanner();
+    await renderApp({ player: await createPlayer(), path: "/tournament", services: { scanner } });
+    await pressButton("Scan a QR code");
+    await waitFor(() => {
+        scanner.emitScan("https://example.com/menu");
+        screen.getByText(/isn't a Spinward tournament code/);
+    });
+
+    await act(async () => scanner.emitScan(`https://spinward.example/tournament/${inviteCode}`));
+
+    expect(await screen.findByLabelText("Your tokens: 50")).toBeOnTheScreen();
+});
