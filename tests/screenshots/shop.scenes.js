@@ -24,7 +24,7 @@ test("balance and history", async ({ openApp, t, capture }) => {
 
     await page.mouse.wheel(0, -2000);
     await page.context().setOffline(true);
-    await expect(page.getByText(t("common.offline"), { exact: true })).toBeVisible();
+    await expect(page.getByRole("status").getByText(t("common.offline"), { exact: true })).toBeVisible();
     await capture(page, "offline");
 });
 

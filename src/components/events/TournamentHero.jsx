@@ -16,25 +16,33 @@ import { useTournamentSummary } from "./useTournamentSummary.js";
 
 const HEIGHT = 200;
 const COMPACT_HEIGHT = 140;
-const TOP_SIZE = 230;
+const TOP_TO_HEIGHT_RATIO = 1.15;
 const MAX_HEADLINE_LENGTH = 24;
-// The scrim belongs to the text, so a name of any length stays readable on a white poster.
-const SCRIM_COLORS = [0, 0.72, 0.84, 0.92].map((opacity) =>
-    applyOpacity(colors.surfaceContainerLowest, opacity),
-);
+// The scrim belongs to the text, so a name of any length stays readable. An uploaded poster may be white.
+const SCRIM_OPACITIES = { drawn: [0, 0.5, 0.78], uploaded: [0, 0.72, 0.84, 0.92] };
+
+function getScrimColors(posterUrl) {
+    return SCRIM_OPACITIES[posterUrl ? "uploaded" : "drawn"].map((opacity) =>
+        applyOpacity(colors.surfaceContainerLowest, opacity),
+    );
+}
 
 /** The poster with the status, name and summary on it. An uploaded poster opens full screen. */
 export default function TournamentHero({ tournament }) {
     const { t } = useTranslation();
     const [isViewerOpen, setIsViewerOpen] = useState(false);
-    const isCompact = useIsCompactScreen();
+    const minHeight = useIsCompactScreen() ? COMPACT_HEIGHT : HEIGHT;
     const summary = useTournamentSummary(tournament);
     const { name, status, posterUrl } = tournament;
     return (
-        <View style={[styles.hero, { minHeight: isCompact ? COMPACT_HEIGHT : HEIGHT }]}>
-            <TournamentPoster tournament={tournament} topSize={TOP_SIZE} topStyle={styles.top} />
+        <View style={[styles.hero, { minHeight }]}>
+            <TournamentPoster
+                tournament={tournament}
+                topSize={minHeight * TOP_TO_HEIGHT_RATIO}
+                topStyle={styles.top}
+            />
             <View style={styles.text}>
-                <GradientFill colors={SCRIM_COLORS} direction="vertical" />
+                <GradientFill colors={getScrimColors(posterUrl)} direction="vertical" />
                 <View style={styles.badge}>
                     <TournamentStatusBadge status={status} />
                 </View>
@@ -67,7 +75,7 @@ export default function TournamentHero({ tournament }) {
 const styles = StyleSheet.create({
     hero: { justifyContent: "flex-end", borderRadius: radii.card, overflow: "hidden" },
     fill: { position: "absolute", inset: 0 },
-    top: { position: "absolute", top: -spacing.xxl, right: -spacing.xxl },
+    top: { position: "absolute", top: -spacing.xl, right: -spacing.xxl },
     text: { gap: spacing.xs, padding: spacing.lg, paddingTop: spacing.xl },
     badge: {
         alignSelf: "flex-start",
