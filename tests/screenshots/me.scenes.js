@@ -86,7 +86,7 @@ test("an invite link", async ({ openApp, capture, t }) => {
     await capture(page, "invite-refused");
 
     await updateDocument(`users/${player.userId}/private/account`, { invitedBy: "seed-kai" });
-    await expect(page.getByText("Kai", { exact: true })).toBeVisible();
+    await expect(page.getByText(t("me.invite.invitedBy"))).toBeVisible();
     await capture(page, "invite-redeemed");
 });
 
@@ -100,16 +100,16 @@ for (const { name, path } of READ_SCREENS) {
         await capture(page, `${name}-loading`);
 
         resumeBackend();
-        await expect(page.getByText(t("common.loadFailed"))).toBeVisible();
+        await expect(page.getByRole("heading", { name: t("common.loadFailed") })).toBeVisible();
         await capture(page, `${name}-error`);
     });
 
     test(`${name} offline without saved data`, async ({ openApp, capture, t }) => {
         const page = await openMeTab(openApp, t, MEI);
         await page.context().setOffline(true);
-        await expect(page.getByText(t("common.offlineHint"))).toBeVisible();
+        await expect(page.getByRole("status").getByText(t("common.offlineHint"))).toBeVisible();
         await navigateTo(page, path);
-        await expect(page.getByText(t("common.noConnection.title"))).toBeVisible();
+        await expect(page.getByRole("heading", { name: t("common.noConnection.title") })).toBeVisible();
         await capture(page, `${name}-offline-empty`);
     });
 }
