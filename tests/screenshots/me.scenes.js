@@ -54,7 +54,7 @@ test("Me and its sections", async ({ openApp, capture, t }) => {
 
 test("offline with saved data", async ({ openApp, capture, t }) => {
     const page = await openMeTab(openApp, t, MEI);
-    await navigateTo(page, "/leaderboards");
+    await page.getByRole("button", { name: t("me.menu.leaderboards") }).click();
     await expect(page.getByRole("button", { name: "Yuna" })).toBeVisible();
     await page.context().setOffline(true);
     await expect(page.getByRole("status").getByText(t("common.offline"), { exact: true })).toBeVisible();

@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
         height: sizes.button,
         alignItems: "center",
         justifyContent: "center",
-        borderRadius: radii.tile,
+        borderRadius: radii.badge,
         borderWidth: 1,
         borderColor: colors.controlBorder,
         backgroundColor: colors.background,

@@ -1,19 +1,21 @@
 import { StyleSheet, View } from "react-native";
-import { colors, radii, spacing } from "../../theme/theme.js";
+import { colors, radii, spacing, typography } from "../../theme/theme.js";
+import { useIsCompactScreen } from "../layout/useIsCompactScreen.js";
 import AppText from "./AppText.jsx";
 
 const MAX_HEADLINE_LENGTH = 5;
 
 /** An opaque tile with a formatted `value` over its `label`. Tiles in a row share the width equally. */
 export default function StatTile({ value, label, color = colors.primary, style }) {
+    const isCompact = useIsCompactScreen();
+    const isSmall = isCompact || String(value).length > MAX_HEADLINE_LENGTH;
     return (
         <View accessible role="group" aria-label={`${label}: ${value}`} style={[styles.tile, style]}>
             <AppText
-                variant={String(value).length > MAX_HEADLINE_LENGTH ? "title" : "headline"}
+                variant={isSmall ? "title" : "headline"}
                 color={color}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                style={styles.value}
+                maxFontSizeMultiplier={1.2}
+                style={!isCompact && styles.value}
             >
                 {value}
             </AppText>
@@ -34,5 +36,5 @@ const styles = StyleSheet.create({
         borderColor: colors.hairline,
         backgroundColor: colors.background,
     },
-    value: { lineHeight: 30 },
+    value: { lineHeight: typography.headline.lineHeight },
 });

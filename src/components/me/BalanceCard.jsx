@@ -24,7 +24,7 @@ export default function BalanceCard({ profile: { starCoins, titleLevel }, childr
 
 const styles = StyleSheet.create({
     card: { gap: spacing.sm, paddingTop: spacing.md },
-    row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+    row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
     coins: { flexGrow: 1 },
     actions: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
 });

@@ -9,6 +9,7 @@ import { buildDonutSegments } from "./donutSegments.js";
 
 const RADIUS = 43;
 const STROKE_WIDTH = 14;
+const MAX_LARGE_TOTAL = 9999;
 const CIRCLE = { circumference: 2 * Math.PI * RADIUS, gapLength: 3 };
 
 /** The share of each finish type as a ring around the total. */
@@ -32,7 +33,10 @@ export default function FinishDonut({ finishCounts, size }) {
                 </G>
             </Svg>
             <View style={styles.center}>
-                <AppText variant="title" maxFontSizeMultiplier={1}>
+                <AppText
+                    variant={totalCount > MAX_LARGE_TOTAL ? "numeral" : "title"}
+                    maxFontSizeMultiplier={1}
+                >
                     {formatNumber(totalCount)}
                 </AppText>
                 <AppText variant="caption" maxFontSizeMultiplier={1}>
