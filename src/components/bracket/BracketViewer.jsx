@@ -153,7 +153,7 @@ export default function BracketViewer({ bracket, results, isDisconnected, update
             />
             <BracketMenu
                 bracket={bracket}
-                isOwner={role === "owner"}
+                role={role}
                 onShowHistory={() => handleJump("history")}
                 {...getSheetProps("menu")}
             />

@@ -12,13 +12,14 @@ import { showErrorMessage, showFlashMessage } from "../../layout/flashMessages.j
 import ActionSheet from "../../modals/ActionSheet.jsx";
 import BottomSheet from "../../modals/BottomSheet.jsx";
 import ConfirmSheet from "../../modals/ConfirmSheet.jsx";
+import SafetyMenuSheet from "../../moderation/SafetyMenuSheet.jsx";
 import SingleFieldForm from "./SingleFieldForm.jsx";
 
 /** The "More actions" menu, with the sheets of the owner's actions. */
 export default function BracketMenu({
     visible,
-    bracket: { shareSlug, title },
-    isOwner,
+    bracket: { shareSlug, title, ownerId },
+    role,
     onShowHistory,
     onClose,
 }) {
@@ -63,13 +64,18 @@ export default function BracketMenu({
         },
     ];
     const historyAction = { label: t("bracket.views.history"), icon: "history", onPress: onShowHistory };
+    const reportAction = role !== "guest" && {
+        label: t("bracket.menu.report"),
+        icon: "flag-outline",
+        onPress: () => setSheetName("report"),
+    };
 
     return (
         <>
             <ActionSheet
                 visible={visible}
                 title={title}
-                actions={[historyAction, ...(isOwner ? ownerActions : [])]}
+                actions={[historyAction, ...(role === "owner" ? ownerActions : [reportAction])]}
                 onClose={onClose}
             />
             <BottomSheet title={t("bracket.menu.rename")} {...getSheetProps("rename")}>
@@ -105,6 +111,13 @@ export default function BracketMenu({
                 pending={deletion.isPending}
                 onConfirm={() => deletion.mutate(shareSlug)}
                 {...getSheetProps("delete")}
+            />
+            <SafetyMenuSheet
+                visible={sheetName === "report"}
+                targetType="bracket"
+                targetId={shareSlug}
+                authorId={ownerId}
+                onDismiss={() => setSheetName(null)}
             />
         </>
     );
