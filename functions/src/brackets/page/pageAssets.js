@@ -27,6 +27,8 @@ setTimeout(pollPage, ${REFRESH_INTERVAL_MS});
 
 export const BRACKET_STYLES = `
 .overview { max-width: 688px; }
+.subtitle { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 0 16px; margin: 0; font-size: 14px; }
+.subtitle a { line-height: 44px; }
 section > h2 { margin: 28px 0 12px; font-size: 22px; }
 progress { display: block; width: 100%; height: 8px; margin: 8px 0; border: 0; appearance: none; }
 progress::-webkit-progress-bar { border-radius: 4px; background: var(--divider); }

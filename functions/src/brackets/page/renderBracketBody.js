@@ -7,7 +7,10 @@ function renderSummary({ bracket, state, text }) {
     const champion = state.placements.find((placement) => placement.rank === 1);
     const progress = text.progress(state.playedCount, state.matchCount);
     return html`<h1>${bracket.title}</h1>
-        <p class="muted">${text.summary(bracket.playerNames.length)}</p>
+        <p class="subtitle">
+            <span class="muted">${text.summary(bracket.playerNames.length)}</span>
+            <a href="spinward://bracket/${bracket.shareSlug}">${text.openInApp}</a>
+        </p>
         ${
             champion &&
             html`<div class="card champion">
@@ -101,7 +104,6 @@ export function renderBracketBody(view) {
             </div>
             <nav class="links">
                 ${BRACKET_SECTIONS.map((section) => html`<a href="#${section}">${text.sections[section]}</a>`)}
-                <a href="spinward://bracket/${bracket.shareSlug}">${text.openInApp}</a>
             </nav>
         </div>
         <section id="ready" data-live>${state.readyMatches.length > 0 && renderReadyMatches(view)}</section>

@@ -10,7 +10,7 @@ const CORNER_RADIUS = 6;
  * The line from a cell's card to the match that its winner enters. It is made of borders, because Android draws
  * an SVG into a bitmap, and a late round's connector is thousands of points high.
  */
-function MatchConnector({ left, lineY, nextLineY, isDecided, thickness = 1.5 }) {
+function MatchConnector({ left, lineY, nextLineY, isDecided, thickness = 2 }) {
     const startX = left + CARD_WIDTH;
     const line = [styles.line, isDecided && styles.decided];
     if (nextLineY === lineY) {
