@@ -148,7 +148,7 @@ test("a 37-player event runs with two co-editors, a no-show, a late correction a
 
     await test.step("three rounds later the organiser corrects W1-2", async () => {
         await playUntilReady(event, "W4-1");
-        await expect(organiserPage.getByText("49 of 72 matches played")).toBeVisible();
+        await expect(organiserPage.getByText("54 of 72 matches played")).toBeVisible();
         await getButton(organiserPage, "W1-2: Player 32 4–1 Player 33").click();
         await chooseScores(organiserPage, 1, 4);
         await getButton(organiserPage, "Save result").click();

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useMemo } from "react";
+import { useCallback, useImperativeHandle, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
@@ -8,9 +8,9 @@ import { colors } from "../../../theme/theme.js";
 import AppText from "../../common/AppText.jsx";
 import { formatStageName } from "../matchText.js";
 import GridCards from "./GridCards.jsx";
-import { COLUMN_PITCH, GRID_MARGIN, layOutGrid } from "./gridLayout.js";
+import { COLUMN_PITCH, findNearestCell, GRID_MARGIN, layOutGrid } from "./gridLayout.js";
 import GridOverview from "./GridOverview.jsx";
-import { clampToRange, clampTransform, getFitScale, zoomTransform } from "./gridTransform.js";
+import { clampToRange, clampTransform, getFitScale } from "./gridTransform.js";
 import { useGridGestures } from "./useGridGestures.js";
 
 const HEADER_HEIGHT = 28;
@@ -48,7 +48,11 @@ export default function GridViewport({ ref, size, rounds, focusedSlot, highlight
         [size.width, size.height, width, height],
     );
     const focusedTransform = getCellTransform(findFocusedCell(cells, focusedSlot), readingScale, frame);
-    const { gesture, x, y, scale, mountedBounds, animateTo } = useGridGestures(frame, focusedTransform);
+    const { gesture, x, y, scale, mountedBounds, animateTo, isDragRelease } = useGridGestures(
+        frame,
+        focusedTransform,
+    );
+    const touchedCellRef = useRef(null);
 
     useImperativeHandle(ref, () => ({
         toggleFit() {
@@ -58,14 +62,24 @@ export default function GridViewport({ ref, size, rounds, focusedSlot, highlight
         },
     }));
 
-    function handleOverviewPress({ nativeEvent }) {
-        const focus = {
-            x: nativeEvent.locationX ?? frame.viewportWidth / 2,
-            y: nativeEvent.locationY ?? frame.viewportHeight / 2,
-        };
-        const transform = { x: x.get(), y: y.get(), scale: scale.get() };
-        animateTo(zoomTransform(transform, readingScale / transform.scale, focus, frame));
+    function handleOverviewTouch({ nativeEvent: { locationX, locationY } }) {
+        const point = { x: (locationX - x.get()) / scale.get(), y: (locationY - y.get()) / scale.get() };
+        touchedCellRef.current = findNearestCell(cells, point);
     }
+
+    function handleOverviewPress() {
+        const cell = touchedCellRef.current;
+        animateTo(cell ? getCellTransform(cell, readingScale, frame) : focusedTransform);
+    }
+
+    const handleCardPress = useCallback(
+        (slot) => {
+            if (!isDragRelease()) {
+                onSelectMatch(slot);
+            }
+        },
+        [isDragRelease, onSelectMatch],
+    );
 
     const headerStyle = useAnimatedStyle(() => ({
         transform: [{ translateX: x.get() }, { scale: scale.get() }],
@@ -99,7 +113,7 @@ export default function GridViewport({ ref, size, rounds, focusedSlot, highlight
                                 cells={cells}
                                 bounds={mountedBounds}
                                 highlightedSeed={highlightedSeed}
-                                onSelectMatch={onSelectMatch}
+                                onSelectMatch={handleCardPress}
                             />
                         ) : (
                             <GridOverview cells={cells} />
@@ -109,6 +123,7 @@ export default function GridViewport({ ref, size, rounds, focusedSlot, highlight
                         <Pressable
                             role="button"
                             aria-label={t("bracket.grid.zoomIn")}
+                            onPressIn={handleOverviewTouch}
                             onPress={handleOverviewPress}
                             style={StyleSheet.absoluteFill}
                         />

@@ -45,6 +45,13 @@ export function layOutGrid(sectionRounds) {
     return { width: 2 * GRID_MARGIN + sectionRounds.length * COLUMN_PITCH - COLUMN_GAP, height, cells };
 }
 
+export function findNearestCell(cells, point) {
+    const getDistance = ({ left, lineY }) => Math.hypot(left + CARD_WIDTH / 2 - point.x, lineY - point.y);
+    return cells.reduce((nearestCell, cell) =>
+        getDistance(cell) < getDistance(nearestCell) ? cell : nearestCell,
+    );
+}
+
 function intersects(bounds, left, top, right, bottom) {
     return right >= bounds.left && left <= bounds.right && bottom >= bounds.top && top <= bounds.bottom;
 }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import {
     cancelAnimation,
@@ -12,16 +12,20 @@ import { scheduleOnRN } from "react-native-worklets";
 import { durations } from "../../../theme/theme.js";
 import { clampTransform, getMountedBounds, getTranslationRanges, zoomTransform } from "./gridTransform.js";
 
+const DRAG_RELEASE_MS = 100;
+
 /**
  * Pans and pinches a grid on the UI thread. React hears only when `mountedBounds` changes.
  *
  * @param {object} frame See gridTransform.js. It must be memoised.
- * @returns {object} The `gesture`, the shared values `x`, `y` and `scale`, `mountedBounds` and `animateTo(transform)`.
+ * @returns {object} The `gesture`, the shared values `x`, `y` and `scale`, `mountedBounds`, `animateTo(transform)`,
+ *   and `isDragRelease()`, which tells a press that only ends a drag: a card moves with the pointer, so it can report one.
  */
 export function useGridGestures(frame, initialTransform) {
     const x = useSharedValue(initialTransform.x);
     const y = useSharedValue(initialTransform.y);
     const scale = useSharedValue(initialTransform.scale);
+    const dragEndTime = useSharedValue(0);
     const [mountedBounds, setMountedBounds] = useState(() => getMountedBounds(initialTransform, frame));
 
     useAnimatedReaction(
@@ -62,6 +66,7 @@ export function useGridGestures(frame, initialTransform) {
                 );
             })
             .onEnd(({ velocityX, velocityY }) => {
+                dragEndTime.set(Date.now());
                 const ranges = getTranslationRanges(frame, scale.get());
                 x.set(withDecay({ velocity: velocityX, clamp: ranges.x }));
                 y.set(withDecay({ velocity: velocityY, clamp: ranges.y }));
@@ -71,7 +76,9 @@ export function useGridGestures(frame, initialTransform) {
             setTransform(zoomTransform(transform, scaleChange, { x: focalX, y: focalY }, frame));
         });
         return Gesture.Simultaneous(pan, pinch);
-    }, [frame, x, y, scale]);
+    }, [frame, x, y, scale, dragEndTime]);
+
+    const isDragRelease = useCallback(() => Date.now() - dragEndTime.get() < DRAG_RELEASE_MS, [dragEndTime]);
 
     function animateTo(transform) {
         const timing = { duration: durations.short };
@@ -80,5 +87,5 @@ export function useGridGestures(frame, initialTransform) {
         scale.set(withTiming(transform.scale, timing));
     }
 
-    return { gesture, x, y, scale, mountedBounds, animateTo };
+    return { gesture, x, y, scale, mountedBounds, animateTo, isDragRelease };
 }
