@@ -82,6 +82,10 @@ test("grid, lists and sheets", async ({ openApp, capture, t }) => {
     }
     await pressButton(page, t("bracket.views.placements"));
     await capture(page, "placements-empty");
+    await navigateTo(page, "/events");
+    await page.getByRole("tab", { name: t("bracket.list.tournament") }).click();
+    await expect(page.getByRole("button", { name: "Saturday Club Cup" })).toBeVisible();
+    await capture(page, "my-brackets");
 });
 
 test("a finished bracket and its correction", async ({ openApp, capture, t }) => {

@@ -2,7 +2,7 @@ import { normalizeText } from "../common/text.js";
 
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 // A quoted spreadsheet cell, or a run of characters up to the next separator.
-const INLINE_CELL = /\s*"(?:[^"]|"")*"\s*(?=[\t,，、]|$)|[^\t,，、]+/g;
+const INLINE_CELL = / *"(?:[^"]|"")*" *(?=[\t,，、]|$)|[^\t,，、]+/g;
 const QUOTED_CELL = /^"((?:[^"]|"")*)"$/;
 // Empty cells, or the code fence around a list copied from a chat.
 const BLANK_ROW = /^(?:[\s,，、;"]*|```\w*)$/;
@@ -32,7 +32,7 @@ function parseListNumber(text) {
 
 /** Splits a spreadsheet row into cells. A separator inside a quoted cell stays. */
 function splitCells(row, separator) {
-    const cellPattern = new RegExp(`${separator}(\\s*"(?:[^"]|"")*"|[^${separator}]*)`, "g");
+    const cellPattern = new RegExp(`${separator}( *"(?:[^"]|"")*"|[^${separator}]*)`, "g");
     return Array.from(`${separator}${row}`.matchAll(cellPattern), ([, cell]) => cleanCell(cell));
 }
 

@@ -23,6 +23,7 @@ export default function BracketListSection({ tournamentId, canCreate = !tourname
     const allCoEditedBrackets = useCoEditedBrackets();
     const coEditedBrackets = tournamentId ? [] : allCoEditedBrackets;
     const hasRows = query.rows.length + coEditedBrackets.length > 0;
+    const isEmpty = !hasRows && !query.isPending && !query.error;
     const handleCreate = canCreate ? () => navigation.navigate("BracketSetup", { tournamentId }) : undefined;
 
     function renderPlaceholder() {
@@ -42,6 +43,9 @@ export default function BracketListSection({ tournamentId, canCreate = !tourname
                 icon="tournament"
                 title={t("bracket.list.emptyTitle")}
                 message={t(canCreate ? "bracket.list.emptyMine" : "bracket.list.emptyTournament")}
+                actionLabel={canCreate ? t("bracket.list.create") : undefined}
+                actionIcon="plus"
+                onAction={handleCreate}
             />
         );
     }
@@ -51,7 +55,7 @@ export default function BracketListSection({ tournamentId, canCreate = !tourname
             <SectionHeader
                 title={t(tournamentId ? "bracket.list.tournament" : "bracket.list.mine")}
                 actionLabel={t("bracket.list.create")}
-                onAction={handleCreate}
+                onAction={isEmpty ? undefined : handleCreate}
             />
             {hasRows ? (
                 <MenuCard>

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { getFirestore } from "firebase-admin/firestore";
 import { Share } from "react-native";
 
 import { buildResult, createPlayerNames, playBracket } from "../../../dev/seed/bracketResults.js";
@@ -8,7 +9,7 @@ import {
     TEST_BRACKET_PASSWORD,
 } from "../../../dev/seed/createBracketWithResults.js";
 import { createPlayer } from "../../../dev/seed/createPlayer.js";
-import { readCollection, updateDocument } from "../../../tests/support/documents.js";
+import { readCollection, readDocument, updateDocument } from "../../../tests/support/documents.js";
 import { renderApp } from "../../../tests/support/phone/renderApp.jsx";
 
 const RESULTS = playBracket(createPlayerNames(4));
@@ -36,7 +37,7 @@ async function submitPassword(password) {
 }
 
 async function expectSavedResults(shareSlug, expectedResults) {
-    await waitFor(() => expect(screen.queryByLabelText("Score for Player 1")).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText("Score for Player 1")).not.toBeOnTheScreen());
     expect(await readCollection(`brackets/${shareSlug}/results`)).toMatchObject(expectedResults);
 }
 
@@ -68,7 +69,7 @@ test("a score typed under an expired grant is saved after unlocking again", asyn
     const shareSlug = await openBracket({ ownerId: owner.userId, player });
     await pressControl("button", "Unlock editing");
     await submitPassword(TEST_BRACKET_PASSWORD);
-    await waitFor(() => expect(screen.queryByLabelText("Co-edit password")).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText("Co-edit password")).not.toBeOnTheScreen());
     await chooseFirstMatchScores(4, 2);
     await updateDocument(`bracketEditGrants/${shareSlug}_${player.userId}`, { expiresAt: new Date(0) });
 
@@ -112,4 +113,75 @@ test("3 or 257 names get an error, and the list is kept", async () => {
         expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
         expect(namesField).toHaveDisplayValue(pastedText, { normalizer: (text) => text });
     }
+});
+
+test("the grid shows placeholders, and follows the owner's rename of a player", async () => {
+    const player = await createPlayer();
+    await openBracket({ ownerId: player.userId, player, results: RESULTS.slice(0, 1) });
+    await pressControl("radio", "Winners");
+    fireEvent(screen.getByTestId("bracket-grid"), "layout", {
+        nativeEvent: { layout: { width: 390, height: 600 } },
+    });
+
+    await pressControl("button", "More actions");
+    await pressControl("button", "Edit players");
+    await pressControl("button", "Seed 1: Player 1");
+    fireEvent.changeText(await screen.findByLabelText("Name"), "Mei");
+    await pressControl("button", "Done");
+    await screen.findByRole("button", { name: "Seed 1: Mei" });
+    await pressControl("button", "Save players");
+
+    expect(await screen.findByRole("button", { name: "W2-1: Mei vs Winner of W1-2" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "W1-1: Mei 4–0 Player 4" })).toBeOnTheScreen();
+});
+
+test("the owner renames the bracket, changes its password and deletes it", async () => {
+    const player = await createPlayer();
+    const bracketPath = `brackets/${await openBracket({ ownerId: player.userId, player })}`;
+
+    for (const [action, field] of [
+        ["Rename bracket", "Title"],
+        ["Change password", "New co-edit password"],
+    ]) {
+        await pressControl("button", "More actions");
+        await pressControl("button", action);
+        fireEvent.changeText(await screen.findByLabelText(field), "Sunday");
+        await pressControl("button", "Save");
+        await waitFor(() => expect(screen.queryByLabelText(field)).not.toBeOnTheScreen());
+    }
+    expect(await readDocument(bracketPath)).toMatchObject({ title: "Sunday", passwordVersion: 2 });
+    await pressControl("button", "More actions");
+    await pressControl("button", "Delete bracket");
+    await pressControl("button", "Delete");
+
+    expect(await screen.findByRole("tab", { name: "Events" })).toBeOnTheScreen();
+    expect(await readDocument(bracketPath)).toBeUndefined();
+});
+
+test("a tournament's active entrants are imported in the order of its standings", async () => {
+    const players = await Promise.all(["Mei", "Kai", "Leo"].map((nickname) => createPlayer({ nickname })));
+    const [organiser] = players;
+    const tournament = await getFirestore()
+        .collection("tournaments")
+        .add({ memberIds: [organiser.userId] });
+    const entries = [
+        { tokens: 90, status: "active" },
+        { tokens: 110, status: "active" },
+        { tokens: 200, status: "left" },
+    ];
+    await Promise.all(
+        players.map(({ userId }, index) =>
+            tournament
+                .collection("entries")
+                .doc(userId)
+                .set({ userId, ...entries[index] }),
+        ),
+    );
+    await renderApp({ player: organiser, path: `/bracket-setup?tournamentId=${tournament.id}` });
+
+    await pressControl("button", "Import entrants");
+
+    expect(await screen.findByRole("button", { name: "Seed 1: Kai" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Seed 2: Mei" })).toBeOnTheScreen();
+    expect(screen.getByText("2 players")).toBeOnTheScreen();
 });
