@@ -32,7 +32,7 @@ export default function ReportCard({ report, now, pendingAction, onDecide }) {
         .join(" · ");
 
     return (
-        <SurfaceCard>
+        <SurfaceCard role="group">
             <PlayerHeader userId={report.authorId} caption={caption}>
                 {/* Only its members can read a tournament. */}
                 {targetType !== "tournament" && (
