@@ -37,6 +37,11 @@ export default function ScheduleField({ control, name }) {
         applyDateParts({ year: date.getFullYear(), month: date.getMonth(), date: date.getDate() });
     }
 
+    // The picker can report midnight as hour 24, which would move the chosen date.
+    function handleTimeConfirm({ hours, minutes }) {
+        applyDateParts({ hours: hours === 24 ? 0 : hours, minutes });
+    }
+
     return (
         <View style={styles.field}>
             <View style={styles.row}>
@@ -82,7 +87,7 @@ export default function ScheduleField({ control, name }) {
                     label={t("board.form.chooseTime")}
                     cancelLabel={t("common.cancel")}
                     confirmLabel={t("common.done")}
-                    onConfirm={applyDateParts}
+                    onConfirm={handleTimeConfirm}
                     onDismiss={() => setOpenPicker(null)}
                 />
             )}

@@ -23,8 +23,11 @@ export async function pickSchedule(page, time) {
     await page.getByRole("button", { name: "Time:" }).click();
     await page.getByRole("button", { name: "toggle keyboard" }).click();
     const timeInputs = page.getByRole("dialog").getByRole("textbox");
-    await timeInputs.first().fill(hour);
-    await timeInputs.last().fill(minute);
+    for (const [index, digits] of [hour, minute].entries()) {
+        // Focus removes the leading zero, which would cancel the selection that fill() replaces.
+        await timeInputs.nth(index).click();
+        await timeInputs.nth(index).fill(digits);
+    }
     await page.getByRole("button", { name: "Done" }).click();
     return `${hour}:${minute}`;
 }
