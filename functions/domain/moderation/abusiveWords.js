@@ -1,6 +1,6 @@
 import { DataSet, englishDataset, englishRecommendedTransformers, RegExpMatcher } from "obscenity";
 
-import { createTextSchema } from "../common/text.js";
+import { createTextSchema, normalizeText } from "../common/text.js";
 
 // These entries of the English list are also names or ordinary words, so they are left to reports.
 const AMBIGUOUS_ENGLISH_WORDS = [
@@ -64,7 +64,7 @@ function isAbusiveEnglishWord(word) {
 
 /** Returns whether text contains a slur, an insult or a sexual term in English or Chinese. */
 export function containsAbusiveWords(text) {
-    const halfWidthText = text.normalize("NFKC");
+    const halfWidthText = normalizeText(text).normalize("NFKC");
     const joinedText = halfWidthText.replace(CHINESE_FILLERS, "");
     const latinWords = new Set(halfWidthText.match(LATIN_WORDS));
     return (

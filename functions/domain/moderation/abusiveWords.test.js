@@ -13,6 +13,7 @@ describe("containsAbusiveWords", () => {
         "this is sh1t!",
         "b!tch",
         "bullshit",
+        "sh\u200Bit",
         "shitty top",
         "asshole",
         "you retard",
