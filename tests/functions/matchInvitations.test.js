@@ -2,7 +2,7 @@ import { HOUR_MS } from "@spinward/domain";
 import { getFirestore, Timestamp } from "firebase-admin/firestore";
 import { createPlayer } from "../../dev/seed/createPlayer.js";
 import { createBackend } from "../support/createBackend.js";
-import { readDocument } from "../support/documents.js";
+import { readDocument, updateDocument } from "../support/documents.js";
 import { expectRefusal } from "../support/expectRefusal.js";
 import { createMatchFlows, readActiveMatchId, readMatch } from "../support/matchFlows.js";
 
@@ -35,6 +35,19 @@ describe("a match from a challenge", () => {
         await callAs(challenge.guest, "joinMatch", { matchId });
 
         expect((await readMatch(matchId)).guestId).toBe(challenge.guest.userId);
+    });
+
+    test("admits a player who accepted after the author began hosting", async () => {
+        const challenge = await createAcceptedChallenge({ status: "open", acceptedById: null });
+        const { matchId, guest } = await createWaitingMatch(challenge);
+        await updateDocument(`challenges/${challenge.challengeId}`, {
+            status: "accepted",
+            acceptedById: guest.userId,
+        });
+
+        await callAs(guest, "joinMatch", { matchId });
+
+        expect((await readMatch(matchId)).guestId).toBe(guest.userId);
     });
 
     test("is hosted only by the author", async () => {

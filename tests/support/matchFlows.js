@@ -1,6 +1,7 @@
 import { parseSnapshot } from "@spinward/domain";
 import { getFirestore, Timestamp } from "firebase-admin/firestore";
 import { createPlayer } from "../../dev/seed/createPlayer.js";
+import { createTournament } from "../../dev/seed/createTournament.js";
 import { readDocument, updateDocument } from "./documents.js";
 import { buildRecordOperations } from "./matchBuilders.js";
 
@@ -27,27 +28,14 @@ export async function ageMatch(matchId, durationMs) {
 
 /** Writes an open tournament in which each of `players` holds `tokens`, and returns its ID. */
 export async function writeOpenTournament(players, { tokens = 100, name = "Winter Cup" } = {}) {
-    const reference = getFirestore().collection("tournaments").doc();
-    const memberIds = players.map(({ userId }) => userId);
-    const batch = getFirestore().batch();
-    batch.set(reference, {
-        organiserId: memberIds[0],
+    const entries = players.map(({ userId }) => ({ userId }));
+    const { tournamentId } = await createTournament({
+        organiserId: players[0].userId,
         name,
-        description: "",
-        prizes: "",
-        posterUrl: null,
-        inviteCode: null,
         startTokens: tokens,
-        status: "open",
-        memberIds,
-        createdAt: Timestamp.now(),
+        entries,
     });
-    for (const userId of memberIds) {
-        const entry = { tournamentId: reference.id, userId, tokens, wins: 0, losses: 0, status: "active" };
-        batch.set(reference.collection("entries").doc(userId), { ...entry, joinedAt: Timestamp.now() });
-    }
-    await batch.commit();
-    return reference.id;
+    return tournamentId;
 }
 
 /**

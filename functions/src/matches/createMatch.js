@@ -1,8 +1,8 @@
 import {
     buildWaitingMatch,
     expireOverdueMatch,
-    getChallengeExpiryTime,
     getOpponentId,
+    isChallengeActive,
     isMatchActive,
     MATCH_CODE_RETENTION_MS,
 } from "@spinward/domain";
@@ -48,7 +48,7 @@ function getChallengeTerms(challenge, userId, now) {
             `Only the author of challenge ${challenge.id} can host it.`,
         );
     }
-    if (!["open", "accepted"].includes(challenge?.status) || getChallengeExpiryTime(challenge) <= now) {
+    if (!challenge || !isChallengeActive(challenge, now)) {
         throw createRefusal("match-challenge-ended", "The challenge is deleted, closed or expired.");
     }
     return { challengeId: challenge.id, invitedUserId: challenge.acceptedById };

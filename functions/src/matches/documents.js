@@ -2,6 +2,7 @@ import { parseSnapshot } from "@spinward/domain";
 import { getFirestore, Timestamp } from "firebase-admin/firestore";
 
 import { getProfileReference } from "../core/references.js";
+import { getEntryReference } from "../tournaments/references.js";
 
 const TIME_FIELDS = ["createdAt", "expiresAt", "startedAt", "endedAt", "deleteAt"];
 
@@ -19,9 +20,7 @@ export function getPresenceReference(match) {
 
 /** The document that holds the player's balance in the match's currency. */
 export function getStandingReference({ tournamentId }, userId) {
-    return tournamentId
-        ? getFirestore().doc(`tournaments/${tournamentId}/entries/${userId}`)
-        : getProfileReference(userId);
+    return tournamentId ? getEntryReference(tournamentId, userId) : getProfileReference(userId);
 }
 
 export function getChallengeReference(challengeId) {

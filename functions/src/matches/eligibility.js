@@ -1,14 +1,14 @@
 import { getStandingBalance, parseSnapshot } from "@spinward/domain";
-import { getFirestore } from "firebase-admin/firestore";
 
 import { createRefusal } from "../core/refusals.js";
+import { getTournamentReference } from "../tournaments/references.js";
 
 /**
  * Returns a tournament that accepts new matches. The read is outside any transaction, so that matches do not
  * lock the document that every joining entrant writes.
  */
 export async function getOpenTournament(tournamentId) {
-    const tournament = parseSnapshot(await getFirestore().doc(`tournaments/${tournamentId}`).get());
+    const tournament = parseSnapshot(await getTournamentReference(tournamentId).get());
     if (tournament?.status !== "open") {
         throw createRefusal("match-tournament-closed", `Tournament ${tournamentId} is not open.`);
     }

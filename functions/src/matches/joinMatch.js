@@ -5,7 +5,13 @@ import { resolveCode } from "../core/codes.js";
 import { getAccountReference, getProfileReference } from "../core/references.js";
 import { createRefusal } from "../core/refusals.js";
 import { assertNoActiveMatch, replaceIdleMatch } from "./activeMatch.js";
-import { getMatchReference, getStandingReference, readDocuments, writeMatch } from "./documents.js";
+import {
+    getChallengeReference,
+    getMatchReference,
+    getStandingReference,
+    readDocuments,
+    writeMatch,
+} from "./documents.js";
 import { getAvailableBalance, getOpenTournament } from "./eligibility.js";
 
 async function readEntry(transaction, match, userId) {
@@ -16,6 +22,15 @@ async function readEntry(transaction, match, userId) {
     return entry;
 }
 
+/** A challenge can be accepted or withdrawn after its match is created, so its current accepter counts. */
+async function readInvitedUserId(transaction, match) {
+    if (!match.challengeId || match.hasGuest) {
+        return match.invitedUserId;
+    }
+    const [challenge] = await readDocuments(transaction, [getChallengeReference(match.challengeId)]);
+    return challenge?.acceptedById ?? null;
+}
+
 /** Makes the user the guest of a waiting match. Without `hasCode`, only the invited user may join. */
 export async function joinWaitingMatch(transaction, { matchId, hasCode, userId, now }) {
     const [storedMatch, account, profile] = await readDocuments(transaction, [
@@ -23,11 +38,14 @@ export async function joinWaitingMatch(transaction, { matchId, hasCode, userId, 
         getAccountReference(userId),
         getProfileReference(userId),
     ]);
-    if (!storedMatch || (!hasCode && storedMatch.invitedUserId !== userId)) {
-        throw createRefusal(
-            hasCode ? "code-expired" : "match-not-found",
-            `Match ${matchId} is not available.`,
-        );
+    if (!storedMatch) {
+        throw createRefusal(hasCode ? "code-expired" : "match-not-found", `Match ${matchId} does not exist.`);
+    }
+    const invitedUserId = hasCode
+        ? storedMatch.invitedUserId
+        : await readInvitedUserId(transaction, storedMatch);
+    if (!hasCode && invitedUserId !== userId) {
+        throw createRefusal("match-not-found", `User ${userId} is not invited to match ${matchId}.`);
     }
     const match = expireOverdueMatch(storedMatch, now);
     if (match.guestId === userId && isMatchActive(match)) {
@@ -44,7 +62,7 @@ export async function joinWaitingMatch(transaction, { matchId, hasCode, userId, 
     const balance = getAvailableBalance(match, standing);
     assertNoActiveMatch(account);
 
-    writeMatch(transaction, addMatchGuest(match, { userId, balance, now }));
+    writeMatch(transaction, addMatchGuest({ ...match, invitedUserId }, { userId, balance, now }));
     transaction.update(getAccountReference(userId), { activeMatchId: matchId });
     return { matchId };
 }

@@ -34,12 +34,15 @@ export default function BalanceChangeCard({ match, showProgress = false }) {
                     color={change > 0 ? currencyVisuals[currency].color : colors.error}
                 />
                 <View style={styles.balances}>
-                    <AppText variant="title" align="right">
+                    <AppText variant="title">
                         {`${formatNumber(balanceBefore)} → ${formatNumber(balanceAfter)}`}
                     </AppText>
-                    <AppText variant="caption" align="right">
-                        {`${opponentName} ${formatSignedNumber(-change)}`}
-                    </AppText>
+                    <View style={styles.opponent}>
+                        <AppText variant="caption" numberOfLines={1} style={styles.opponentName}>
+                            {opponentName}
+                        </AppText>
+                        <AppText variant="caption">{formatSignedNumber(-change)}</AppText>
+                    </View>
                 </View>
             </View>
             {showProgress && titleLevel !== null && (
@@ -55,6 +58,8 @@ export default function BalanceChangeCard({ match, showProgress = false }) {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-    balances: { flex: 1 },
+    row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.md },
+    balances: { flexGrow: 1, alignItems: "flex-end" },
+    opponent: { flexDirection: "row", gap: spacing.xs },
+    opponentName: { maxWidth: 88 },
 });

@@ -48,7 +48,7 @@ export default function MatchOutcome({ match, avatarSize, spinUp = false }) {
                 {winnerId ? winnerHeadline : t("battle.ended.title")}
             </GradientHeading>
             <View accessible style={styles.score}>
-                <AppText variant="bodyStrong" align="right" numberOfLines={2} style={styles.name}>
+                <AppText variant="bodyStrong" align="right" numberOfLines={1} style={styles.name}>
                     {names[hostId]}
                 </AppText>
                 {renderPoints(hostId)}
@@ -56,7 +56,7 @@ export default function MatchOutcome({ match, avatarSize, spinUp = false }) {
                     –
                 </AppText>
                 {renderPoints(guestId)}
-                <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
+                <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
                     {names[guestId]}
                 </AppText>
             </View>

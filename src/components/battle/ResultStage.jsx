@@ -5,11 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useSession } from "../../context/session.js";
 import { useHostMatch } from "../../data/matches.js";
-import { useUnsentScoreCount } from "../../data/scoring.js";
 import { spacing } from "../../theme/theme.js";
-import { formatClockTime } from "../../utils/formatting.js";
-import AppText from "../common/AppText.jsx";
-import NoticeStrip from "../common/NoticeStrip.jsx";
 import PillButton from "../common/PillButton.jsx";
 import TitleCelebration from "../entities/TitleCelebration.jsx";
 import ScreenLayout from "../layout/ScreenLayout.jsx";
@@ -21,6 +17,7 @@ import DiscardedScoresNotice from "./DiscardedScoresNotice.jsx";
 import FinishTimeline from "./FinishTimeline.jsx";
 import InvitationCard from "./InvitationCard.jsx";
 import MatchOutcome from "./MatchOutcome.jsx";
+import PendingResultNotice from "./PendingResultNotice.jsx";
 import { createOpenMatchAction } from "./createOpenMatchAction.js";
 import { playResultHaptic } from "./haptics.js";
 import { useOpenInvitations } from "./useOpenInvitations.js";
@@ -31,7 +28,6 @@ export default function ResultStage({ match }) {
     const navigation = useNavigation();
     const { userId } = useSession();
     const isCompact = useIsCompactScreen();
-    const unsentCount = useUnsentScoreCount();
     const rematchOffer = useOpenInvitations().find(({ previousMatchId }) => previousMatchId === match.id);
     const isWinner = match.winnerId === userId;
     const outcome = match.settlement?.[userId];
@@ -86,18 +82,7 @@ export default function ResultStage({ match }) {
         >
             <MatchOutcome spinUp match={match} avatarSize={isCompact ? 72 : 132} />
             <DiscardedScoresNotice matchId={match.id} />
-            {!outcome && (
-                <>
-                    <NoticeStrip
-                        icon="cloud-upload-outline"
-                        title={t("battle.result.pending")}
-                        message={t("battle.sync.waiting", { count: unsentCount })}
-                    />
-                    <AppText variant="caption" align="center">
-                        {t("battle.result.pendingMessage", { time: formatClockTime(match.expiresAt) })}
-                    </AppText>
-                </>
-            )}
+            {!outcome && <PendingResultNotice expiresAt={match.expiresAt} />}
             {outcome?.isTitleNew && <TitleCelebration level={outcome.titleLevel} />}
             <BalanceChangeCard showProgress match={match} />
             <FinishTimeline match={match} />

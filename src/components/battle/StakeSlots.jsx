@@ -50,7 +50,7 @@ export default function StakeSlots({ match }) {
     return (
         <View style={styles.slots}>
             {match.playerIds.map(renderPlayer)}
-            <View aria-hidden style={[styles.versus, { top: isCompact ? spacing.sm : 68 }]}>
+            <View aria-hidden style={[styles.versus, { top: isCompact ? spacing.xs : spacing.xxl }]}>
                 <AppText variant="numeral" maxFontSizeMultiplier={1}>
                     {t("battle.staking.versus")}
                 </AppText>

@@ -35,7 +35,10 @@ export default function WaitingStage({ match }) {
     const invitedName = usePlayerName(match.invitedUserId);
     const isRematch = match.previousMatchId !== null;
     // A code that could not be cancelled expires by itself, so a failure does not hold the user here.
-    const leaveMatch = useLeaveMatch({ onError: showErrorMessage, onSettled: () => navigation.popToTop() });
+    const leaveMatch = useLeaveMatch({
+        onError: showErrorMessage,
+        onSettled: () => navigation.isFocused() && navigation.goBack(),
+    });
 
     function handleCancel() {
         if (!leaveMatch.isPending) {
