@@ -203,7 +203,7 @@ export const zhTW = {
         },
         tournament: {
             title: "邀請你參加賽事",
-            instructions: "也可以開啟 Spinward，依序點「賽事」、「輸入代碼加入」，再輸入這組代碼。",
+            instructions: "也可以開啟 Spinward，依序點「賽事」、「輸入邀請碼」，再輸入這組代碼。",
         },
     },
     openApp: "在 Spinward 中開啟",
