@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { createChallenge } from "../../dev/seed/createChallenge.js";
 import { createPlayer } from "../../dev/seed/createPlayer.js";
 import { createAccountFlows, followResetLink } from "../support/browser/accountFlows.js";
+import { recordFinish } from "../support/browser/battle.js";
 import { expect, test } from "../support/browser/fixtures.js";
 import { navigateTo } from "../support/browser/pageStates.js";
 import { callOverHttp, getIdToken } from "../support/callOverHttp.js";
@@ -175,4 +176,18 @@ test("private data never reaches AsyncStorage, and the next user of the phone se
     expect(await readAsyncStorage(page)).not.toMatch(
         new RegExp(`${firstPlayer.userId}|${venue}|Unfinished draft`),
     );
+});
+
+test("signing out with an unsent score warns first", async ({ openApp, t }) => {
+    const { host } = await createMatchFlows(callOverHttp).createLiveMatch();
+    const page = await openApp({ player: host });
+    await expect(page.getByRole("button", { name: /^Spin/ }).first()).toBeVisible();
+    await page.context().setOffline(true);
+    await recordFinish(page, "Spin", host);
+    await navigateTo(page, "/settings");
+
+    await page.getByRole("button", { name: t("app.signOut") }).click();
+
+    await expect(page.getByText(t("settings.signOut.unsentScores", { count: 1 }))).toBeVisible();
+    await expect(page.getByRole("button", { name: t("settings.signOut.discardScores") })).toBeVisible();
 });

@@ -96,7 +96,7 @@ test("settings", async ({ openApp, capture, t }) => {
     await getButton("common.back").click();
 
     await updateDocument(`users/${player.userId}/private/account`, { suspendedAt: Timestamp.now() });
-    await expect(page.getByText(t("errors.account-suspended"))).toBeVisible();
+    await expect(page.getByText(t("errors.account-suspended")).last()).toBeVisible();
     await capture(page, "settings-suspended");
 });
 

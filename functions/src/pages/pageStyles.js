@@ -22,7 +22,7 @@ body {
     min-height: 100vh;
     background: radial-gradient(720px 420px at 50% -120px, #354e16, transparent) no-repeat var(--background);
     color: var(--text);
-    font: 16px/1.65 system-ui, "PingFang TC", "Noto Sans CJK TC", sans-serif;
+    font: 16px/1.65 -apple-system, Roboto, "Segoe UI", "PingFang TC", "Noto Sans CJK TC", sans-serif;
     overflow-wrap: anywhere;
 }
 .page { max-width: 720px; margin: 0 auto; padding: 8px 16px 32px; }

@@ -24,7 +24,7 @@ export default function AccountCard() {
                     </AppText>
                 </View>
             </View>
-            {account.suspendedAt && <NoticeStrip message={t("errors.account-suspended")} />}
+            {account.suspendedAt && <NoticeStrip tone="error" message={t("errors.account-suspended")} />}
         </SurfaceCard>
     );
 }

@@ -12,10 +12,10 @@ import { getUserStorageKey } from "../../services/userStorage.js";
 
 jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn(async () => ({ type: "opened" })) }));
 
-const originalFetch = globalThis.fetch;
+const { fetch: originalFetch, setTimeout: originalSetTimeout } = globalThis;
 
 afterEach(() => {
-    globalThis.fetch = originalFetch;
+    Object.assign(globalThis, { fetch: originalFetch, setTimeout: originalSetTimeout });
     delete globalThis.fakeSignIn;
 });
 
@@ -48,12 +48,17 @@ async function submitUntilTimeout(endpoint, submitForm) {
         }
         return originalFetch(url, options);
     };
-    const timerSpy = jest.spyOn(globalThis, "setTimeout");
+    // Testing Library would take a Jest spy on setTimeout for fake timers.
+    let fireTimeout;
+    globalThis.setTimeout = (callback, delay, ...timerArguments) => {
+        if (delay === REQUEST_TIMEOUT_MS) {
+            fireTimeout = callback;
+        }
+        return originalSetTimeout(callback, delay, ...timerArguments);
+    };
 
     await submitForm();
     await waitFor(() => expect(heldUrls).not.toEqual([]));
-    const [fireTimeout] = timerSpy.mock.calls.find(([, delay]) => delay === REQUEST_TIMEOUT_MS);
-    timerSpy.mockRestore();
     await screen.findByRole("button", { busy: true });
     act(fireTimeout);
     await screen.findByText("That took too long. Check your signal and try again.");

@@ -2,8 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { INITIAL_STAR_COINS, profileSetupSchema } from "@spinward/domain";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import NewProfileFields from "../../components/auth/NewProfileFields.jsx";
-import NewProfileFooter from "../../components/auth/NewProfileFooter.jsx";
+import NewProfileSection from "../../components/auth/NewProfileSection.jsx";
 import { NEW_PROFILE_DEFAULTS, setRequestError } from "../../components/auth/newProfileForm.js";
 import ProfilePreview from "../../components/auth/ProfilePreview.jsx";
 import ScreenLayout from "../../components/layout/ScreenLayout.jsx";
@@ -28,20 +27,17 @@ export default function ProfileSetupScreen() {
             title={t("accounts.setup.title")}
             backLabel={t("app.signOut")}
             onBack={() => signOut.mutate()}
-            footer={
-                <NewProfileFooter
-                    control={form.control}
-                    label={t("accounts.setup.submit")}
-                    pending={profileCreation.isPending || profileCreation.isSuccess}
-                    onSubmit={handleCreateProfile}
-                />
-            }
         >
             <ProfilePreview
                 control={form.control}
                 caption={t("accounts.setup.welcome", { amount: INITIAL_STAR_COINS })}
             />
-            <NewProfileFields control={form.control} />
+            <NewProfileSection
+                control={form.control}
+                submitLabel={t("accounts.setup.submit")}
+                pending={profileCreation.isPending || profileCreation.isSuccess}
+                onSubmit={handleCreateProfile}
+            />
         </ScreenLayout>
     );
 }

@@ -3,8 +3,7 @@ import { PASSWORD_MIN_LENGTH, registrationSchema } from "@spinward/domain";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import EmailField from "../../components/auth/EmailField.jsx";
-import NewProfileFields from "../../components/auth/NewProfileFields.jsx";
-import NewProfileFooter from "../../components/auth/NewProfileFooter.jsx";
+import NewProfileSection from "../../components/auth/NewProfileSection.jsx";
 import { NEW_PROFILE_DEFAULTS, setRequestError } from "../../components/auth/newProfileForm.js";
 import FormTextField from "../../components/common/FormTextField.jsx";
 import SurfaceCard from "../../components/common/SurfaceCard.jsx";
@@ -27,18 +26,7 @@ export default function RegisterScreen() {
     );
 
     return (
-        <ScreenLayout
-            scroll
-            title={t("accounts.register.title")}
-            footer={
-                <NewProfileFooter
-                    control={form.control}
-                    label={t("accounts.register.submit")}
-                    pending={registration.isPending}
-                    onSubmit={handleRegister}
-                />
-            }
-        >
+        <ScreenLayout scroll title={t("accounts.register.title")}>
             <SurfaceCard>
                 <EmailField
                     control={form.control}
@@ -58,7 +46,12 @@ export default function RegisterScreen() {
                     onSubmitEditing={() => form.setFocus("nickname")}
                 />
             </SurfaceCard>
-            <NewProfileFields control={form.control} />
+            <NewProfileSection
+                control={form.control}
+                submitLabel={t("accounts.register.submit")}
+                pending={registration.isPending}
+                onSubmit={handleRegister}
+            />
             <DiscardSheet guard={discardGuard} />
         </ScreenLayout>
     );

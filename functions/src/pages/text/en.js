@@ -31,7 +31,7 @@ export const en = {
                         "Account: your invite code, who invited you, your red diamonds and their history, any role or suspension, and when you accepted the terms.",
                         "Content: your challenges, comments, posts, photos, tournaments and brackets, including the player names you enter. Photos are re-saved on your phone before upload, without their location data.",
                         "Battles: your opponents, stakes and every recorded finish.",
-                        "Safety: the reports you send, the players you block, and short-lived counters that limit spam.",
+                        "Safety: the reports you send, a copy of any content of yours that is reported, the players you block, and short-lived counters that limit spam.",
                         "Notifications about accepts, withdrawals, comments and moderation.",
                         "Purchases: the store's transaction ID and the pack. We never see your payment details.",
                     ],
@@ -60,13 +60,13 @@ export const en = {
                 heading: "Where it is kept",
                 content: [
                     "The database and server run on Google Firebase in Taiwan. Firebase Authentication processes sign-in data in the United States. Photos are on our own file server. These systems log IP addresses for security; our own logs hold no email addresses, nicknames or content. We disclose data to others only when the law requires it.",
-                    "On your phone, your session and account details are encrypted in the keychain. Lists, drafts and unsent scores are saved in the app's storage for offline use. Signing out removes all of these.",
+                    "On your phone, your session and account details are encrypted in the keychain. Lists, drafts and unsent scores are saved in the app's storage for offline use. Signing out removes all of these; only a purchase that is still undelivered stays in the keychain.",
                 ],
             },
             {
                 heading: "How long we keep it",
                 content: [
-                    "Until you delete it or your account. After account deletion we keep only a random account ID with the date of deletion, past battle and tournament results under “Deleted player”, and store transaction IDs that are no longer linked to you, so that a purchase can't be credited twice.",
+                    "Until you delete it or your account. A reported copy stays until you delete your account, and an uploaded photo that you never use is deleted after 24 hours. After account deletion we keep only a random account ID with the date of deletion, past battle and tournament results under “Deleted player”, the names and prizes of tournaments you published, and store transaction IDs that are no longer linked to you, so that a purchase can't be credited twice.",
                 ],
             },
             {
@@ -188,7 +188,7 @@ export const en = {
             {
                 heading: "What stays",
                 content: [
-                    "Past battle and tournament results, under “Deleted player”, and store transaction IDs that are no longer linked to you.",
+                    "Past battle and tournament results, under “Deleted player”; the names and prizes of tournaments you published; and store transaction IDs that are no longer linked to you.",
                 ],
             },
         ],

@@ -1,18 +1,24 @@
-import { useController } from "react-hook-form";
+import { useController, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { translateError } from "../../locales/translateError.js";
 import { spacing } from "../../theme/theme.js";
 import CheckboxRow from "../common/CheckboxRow.jsx";
 import FormTextField from "../common/FormTextField.jsx";
+import PillButton from "../common/PillButton.jsx";
 import SurfaceCard from "../common/SurfaceCard.jsx";
+import ErrorNotice from "./ErrorNotice.jsx";
 import LegalLinks from "./LegalLinks.jsx";
 import ProfileFields from "./ProfileFields.jsx";
 
-/** The fields of `profileSetupSchema`, for registration and for profile set-up. */
-export default function NewProfileFields({ control }) {
+/**
+ * The fields of `profileSetupSchema` and the submit button, for registration and for profile set-up. The button
+ * scrolls with the fields, so on a small phone it cannot be pressed while the terms are out of sight.
+ */
+export default function NewProfileSection({ control, submitLabel, pending, onSubmit }) {
     const { t } = useTranslation();
     const { field, fieldState } = useController({ control, name: "hasAcceptedTerms" });
+    const { errors } = useFormState({ control });
     return (
         <>
             <SurfaceCard>
@@ -36,10 +42,15 @@ export default function NewProfileFields({ control }) {
                 />
                 <LegalLinks />
             </View>
+            <View style={styles.submission}>
+                <ErrorNotice error={errors.root} />
+                <PillButton label={submitLabel} pending={pending} onPress={onSubmit} />
+            </View>
         </>
     );
 }
 
 const styles = StyleSheet.create({
+    submission: { marginTop: "auto", gap: spacing.sm },
     terms: { paddingHorizontal: spacing.xs },
 });
