@@ -13,7 +13,8 @@ export function getFunctionUrl(functionName) {
 async function postJson(url, body, headers) {
     const response = await fetch(url, {
         method: "POST",
-        headers: { "Content-Type": "application/json", ...headers },
+        // A busy emulator can close an idle connection just as the next request reuses it.
+        headers: { "Content-Type": "application/json", Connection: "close", ...headers },
         body: JSON.stringify(body),
     });
     if (!response.headers.get("Content-Type")?.includes("json")) {
