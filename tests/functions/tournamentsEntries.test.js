@@ -87,6 +87,21 @@ describe("joining", () => {
         expect(await readCollection(`tournaments/${tournamentId}/entries`)).toHaveLength(17);
     });
 
+    test("joins that arrive together each get their own answer", async () => {
+        await removeEntrant(entrant);
+
+        const results = await Promise.allSettled(
+            [entrant, newcomer, organiser].map((player) => joinAs(player)),
+        );
+
+        expect(results.map(({ value, reason }) => value?.outcome ?? reason.details.reason)).toEqual([
+            "entrant-removed",
+            "joined",
+            "joined",
+        ]);
+        expect(await readMemberIds()).toEqual([organiser.userId, newcomer.userId]);
+    });
+
     test("an unknown code is refused", async () => {
         await expectRefusal(joinAs(newcomer, "AAAAAAA"), "code-unknown");
     });

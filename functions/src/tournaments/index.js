@@ -6,8 +6,9 @@ import {
 } from "@spinward/domain";
 
 import { defineCallable } from "../core/defineCallable.js";
-import { joinTournament, leaveTournament, removeEntrant } from "./entries.js";
+import { leaveTournament, removeEntrant } from "./entries.js";
 import { eraseUserData } from "./eraseUserData.js";
+import { joinTournament } from "./joinTournament.js";
 import {
     deleteTournamentDraft,
     finishTournament,
