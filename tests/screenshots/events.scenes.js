@@ -6,7 +6,7 @@ import { callOverHttp } from "../support/callOverHttp.js";
 import { createImage, uploadTestImage } from "../support/images.js";
 
 const MEI = { email: "mei@spinward.example", password: TEST_PASSWORD };
-const LONGEST_NAME = "第十二屆全國高中職校際戰鬥陀螺錦標賽暨親子同樂會北區預賽 Northern Qualifier 27";
+const LONGEST_NAME = "第十二屆全國高中職校際旋轉陀螺錦標賽暨親子同樂會北區預賽 Northern Qualifier 27";
 
 function pressButton(page, name) {
     return page.getByRole("button", { name }).last().click();
