@@ -1,17 +1,11 @@
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
+const productionConfig = require("../metro.config.cjs");
 
 const config = getDefaultConfig(__dirname);
 
 // The app's source is in the repository root, outside this project root.
 config.watchFolders = [path.resolve(__dirname, "..")];
-
-// obscenity's ES module entry relies on Node's CommonJS interop, so the browser takes the CommonJS entry, as phones do.
-config.resolver.resolveRequest = (context, moduleName, platform) =>
-    context.resolveRequest(
-        moduleName === "obscenity" ? { ...context, isESMImport: false } : context,
-        moduleName,
-        platform,
-    );
+config.resolver.resolveRequest = productionConfig.resolver.resolveRequest;
 
 module.exports = config;

@@ -20,11 +20,9 @@ async function takeStableScreenshot(page) {
     return previousImage;
 }
 
-async function findSeriousViolations(page) {
-    const { violations } = await new AxeBuilder({ page })
-        .setLegacyMode()
-        .options({ resultTypes: ["violations"] })
-        .analyze();
+async function findSeriousViolations(page, excludedSelector) {
+    const scanner = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ["violations"] });
+    const { violations } = await (excludedSelector ? scanner.exclude(excludedSelector) : scanner).analyze();
     return violations
         .filter(({ impact }) => ["serious", "critical"].includes(impact))
         .flatMap(({ id, nodes }) =>
@@ -35,7 +33,7 @@ async function findSeriousViolations(page) {
 }
 
 /** Saves the page at both phone sizes, and fails the test at its end for each serious axe finding. */
-export async function capturePage(page, { area, name, language }) {
+export async function capturePage(page, { area, name, language, exclude }) {
     const outputDirectory = resolvePath("screenshots", area);
     await mkdir(outputDirectory, { recursive: true });
     await page.evaluate(() => document.fonts.ready);
@@ -44,5 +42,5 @@ export async function capturePage(page, { area, name, language }) {
         const fileName = `${name}.${language}.${viewport.width}.png`;
         await writeFile(path.join(outputDirectory, fileName), await takeStableScreenshot(page));
     }
-    expect.soft(await findSeriousViolations(page), `axe findings in ${name}`).toEqual([]);
+    expect.soft(await findSeriousViolations(page, exclude), `axe findings in ${name}`).toEqual([]);
 }

@@ -45,10 +45,13 @@ export const test = baseTest.extend({
         await use(createTranslator(locale));
     },
 
-    /** `capture(page, name)` saves screenshots/<area>/<name>.<language>.<width>.png and scans the page. */
+    /**
+     * `capture(page, name, { exclude })` saves screenshots/<area>/<name>.<language>.<width>.png and scans
+     * the page. `exclude` is the CSS selector of a library's element that the app cannot label.
+     */
     async capture({ locale }, use, testInfo) {
         const area = path.basename(testInfo.file, ".scenes.js");
-        await use((page, name) => capturePage(page, { area, name, language: locale }));
+        await use((page, name, options) => capturePage(page, { ...options, area, name, language: locale }));
     },
 });
 
