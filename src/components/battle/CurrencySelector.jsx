@@ -8,6 +8,9 @@ import FilterChip from "../common/FilterChip.jsx";
 /** Chooses what a hosted match is played for: star coins (null) or the tokens of one of `tournaments`. */
 export default function CurrencySelector({ tournaments, tournamentId, onChange }) {
     const { t } = useTranslation();
+    if (tournaments.length === 0) {
+        return null;
+    }
     return (
         <ChipRow>
             <FilterChip

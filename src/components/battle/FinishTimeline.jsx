@@ -2,20 +2,17 @@ import { getScoreTimeline } from "@spinward/domain";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { usePlayerName } from "../../data/profiles.js";
 import { colors, finishVisuals, spacing } from "../../theme/theme.js";
 import { formatSignedNumber } from "../../utils/formatting.js";
 import AppIcon from "../common/AppIcon.jsx";
 import AppText from "../common/AppText.jsx";
 import MenuCard from "../common/MenuCard.jsx";
+import { usePlayerNames } from "./usePlayerNames.js";
 
 /** Every finish of a match with the running score. `showUndone` also lists those that were undone. */
 export default function FinishTimeline({ match, showUndone = false, newestFirst = false }) {
     const { t } = useTranslation();
-    const names = {
-        [match.hostId]: usePlayerName(match.hostId),
-        [match.guestId]: usePlayerName(match.guestId),
-    };
+    const names = usePlayerNames(match);
     const entries = getScoreTimeline(match).filter(({ isUndone }) => showUndone || !isUndone);
     if (entries.length === 0) {
         return null;

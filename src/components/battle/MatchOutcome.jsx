@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useSession } from "../../context/session.js";
-import { usePlayerName } from "../../data/profiles.js";
 import { colors, spacing } from "../../theme/theme.js";
 import AppIcon from "../common/AppIcon.jsx";
 import AppText from "../common/AppText.jsx";
@@ -11,13 +10,14 @@ import GradientHeading from "../common/GradientHeading.jsx";
 import PlayerAvatar from "../entities/PlayerAvatar.jsx";
 import { getSideColor } from "./matchVisuals.js";
 import { useEndMessage } from "./useEndMessage.js";
+import { usePlayerNames } from "./usePlayerNames.js";
 
 /** The winner's top, the headline and the final score of an ended match. */
 export default function MatchOutcome({ match, avatarSize, spinUp = false }) {
     const { t } = useTranslation();
     const { userId } = useSession();
     const { hostId, guestId, winnerId } = match;
-    const names = { [hostId]: usePlayerName(hostId), [guestId]: usePlayerName(guestId) };
+    const names = usePlayerNames(match);
     const endMessage = useEndMessage(match);
     const winnerHeadline = t(winnerId === userId ? "battle.result.win" : "battle.result.loss", {
         name: names[winnerId],

@@ -2,19 +2,17 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { usePlayerName } from "../../data/profiles.js";
 import { colors, radii, spacing, typography } from "../../theme/theme.js";
 import AppText from "../common/AppText.jsx";
 import SurfaceCard from "../common/SurfaceCard.jsx";
-import PlayerAvatar from "../entities/PlayerAvatar.jsx";
 import { useIsCompactScreen } from "../layout/useIsCompactScreen.js";
 import RisingPoints from "./RisingPoints.jsx";
+import ScorePanelHeader from "./ScorePanelHeader.jsx";
 
 /** One player's total. `newFinish` is the record operation that has just added to it, if any. */
-function ScorePanel({ userId, color, points, targetPoints, newFinish }) {
+function ScorePanel({ userId, name, color, points, targetPoints, newFinish }) {
     const { t } = useTranslation();
     const isCompact = useIsCompactScreen();
-    const name = usePlayerName(userId);
     return (
         <SurfaceCard
             accessible
@@ -24,17 +22,7 @@ function ScorePanel({ userId, color, points, targetPoints, newFinish }) {
             tint={color}
             style={[styles.panel, isCompact && styles.compactPanel]}
         >
-            <View style={styles.player}>
-                <PlayerAvatar userId={userId} size={isCompact ? 22 : 30} color={color} opensProfile={false} />
-                <AppText
-                    variant={isCompact ? "label" : "title"}
-                    numberOfLines={1}
-                    maxFontSizeMultiplier={1.2}
-                    style={styles.name}
-                >
-                    {name}
-                </AppText>
-            </View>
+            <ScorePanelHeader userId={userId} name={name} color={color} isCompact={isCompact} />
             <AppText variant={isCompact ? "hero" : "score"} color={color} maxFontSizeMultiplier={1}>
                 {points}
             </AppText>
@@ -61,8 +49,6 @@ export default memo(ScorePanel);
 const styles = StyleSheet.create({
     panel: { flex: 1, alignItems: "center", gap: 0, padding: spacing.md },
     compactPanel: { paddingVertical: spacing.sm },
-    player: { flexDirection: "row", alignItems: "center", gap: spacing.sm, maxWidth: "100%" },
-    name: { flexShrink: 1 },
     segments: { flexDirection: "row", justifyContent: "center", alignSelf: "stretch", gap: spacing.xs },
     segment: { flex: 1, maxWidth: 26, height: 6, borderRadius: radii.pill, backgroundColor: colors.track },
     matchPoint: { height: typography.badge.lineHeight, marginTop: spacing.sm },

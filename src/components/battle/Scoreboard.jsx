@@ -1,5 +1,5 @@
 import { getPlayerPoints } from "@spinward/domain";
-import { useEffect, useRef, useState } from "react";
+import { useDeferredValue, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../theme/theme.js";
@@ -8,11 +8,12 @@ import { playOperationHaptic } from "./haptics.js";
 import { getSideColor } from "./matchVisuals.js";
 
 /** Both totals, with the motion and the haptic of each operation that arrives while it is on screen. */
-export default function Scoreboard({ match }) {
+export default function Scoreboard({ match, names }) {
     const [initialSeq] = useState(match.lastAppliedSeq);
-    // Counting from the highest seq seen keeps a discarded queue from replaying an older operation.
+    // An acknowledgement replaces the operation object, and a discarded queue lowers the seq; neither is a new tap.
     const playedSeq = useRef(initialSeq);
     const newOperation = match.lastAppliedSeq > initialSeq ? match.operations.at(-1) : null;
+    const animatedOperation = useDeferredValue(newOperation);
 
     useEffect(() => {
         if (newOperation && newOperation.seq > playedSeq.current) {
@@ -27,10 +28,11 @@ export default function Scoreboard({ match }) {
                 <ScorePanel
                     key={userId}
                     userId={userId}
+                    name={names[userId]}
                     color={getSideColor(match, userId)}
                     points={getPlayerPoints(match, userId)}
                     targetPoints={match.targetPoints}
-                    newFinish={newOperation?.scorerSideUserId === userId ? newOperation : null}
+                    newFinish={animatedOperation?.scorerSideUserId === userId ? animatedOperation : null}
                 />
             ))}
         </View>

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 
 import { useIsOnline } from "../../context/connectivity.js";
 import { useIsHostOutOfContact } from "../../data/presence.js";
-import { usePlayerName } from "../../data/profiles.js";
 import BalancePill from "../common/BalancePill.jsx";
 import EmptyState from "../common/EmptyState.jsx";
 import NoticeStrip from "../common/NoticeStrip.jsx";
@@ -11,13 +10,15 @@ import LiveMatchNotices from "./LiveMatchNotices.jsx";
 import PairedMatchLayout from "./PairedMatchLayout.jsx";
 import Scoreboard from "./Scoreboard.jsx";
 import { getMatchCurrency } from "./matchVisuals.js";
+import { usePlayerNames } from "./usePlayerNames.js";
 
 /** The guest's read-only view of a live match. */
 export default function WatchingStage({ match }) {
     const { t } = useTranslation();
     const isOnline = useIsOnline();
     const isHostOutOfContact = useIsHostOutOfContact(match);
-    const name = usePlayerName(match.hostId);
+    const names = usePlayerNames(match);
+    const name = names[match.hostId];
     return (
         <PairedMatchLayout
             scroll
@@ -27,7 +28,7 @@ export default function WatchingStage({ match }) {
             actions={<BalancePill currency={getMatchCurrency(match)} amount={match.hostStake} />}
             showOfflineStrip={false}
         >
-            <Scoreboard match={match} />
+            <Scoreboard match={match} names={names} />
             {isOnline && !isHostOutOfContact ? (
                 <NoticeStrip
                     tone="info"
