@@ -29,7 +29,7 @@ export default function FinishBreakdownCard({ finishCounts }) {
                             color={finishVisuals[mostUsedType].color}
                             style={styles.mostUsed}
                         >
-                            {t("me.stats.finishName", { finish: t(`finishes.${mostUsedType}`) })}
+                            {t(`battle.finishes.${mostUsedType}`)}
                         </AppText>
                     </AppText>
                 ) : (

@@ -44,7 +44,7 @@ export default function HowToPlayScreen({ navigation }) {
                     <GuideRow
                         key={type}
                         {...finishVisuals[type]}
-                        title={t("me.stats.finishName", { finish: t(`finishes.${type}`) })}
+                        title={t(`battle.finishes.${type}`)}
                         figure={formatSignedNumber(FINISH_POINTS[type])}
                         text={t(`me.howToPlay.finishes.${type}`)}
                     />
