@@ -54,17 +54,21 @@ export default function ChallengeCard({ challenge, now, showsCity, onPress }) {
                         {venue}
                     </AppText>
                 </View>
-                {Boolean(isCompact || status || cityName) && (
-                    <View style={styles.badges}>
-                        {isCompact && <StatusBadge {...time} />}
-                        {status && <StatusBadge {...status} />}
-                        {cityName && <StatusBadge label={cityName} color={colors.secondary} />}
+                <View style={styles.footer}>
+                    <View style={styles.details}>
+                        {note ? (
+                            <AppText color={colors.onSurfaceVariant} numberOfLines={2}>
+                                {note}
+                            </AppText>
+                        ) : null}
+                        {Boolean(isCompact || status || cityName) && (
+                            <View style={styles.badges}>
+                                {isCompact && <StatusBadge {...time} />}
+                                {status && <StatusBadge {...status} />}
+                                {cityName && <StatusBadge label={cityName} color={colors.secondary} />}
+                            </View>
+                        )}
                     </View>
-                )}
-                <View style={styles.row}>
-                    <AppText color={colors.onSurfaceVariant} numberOfLines={2} style={styles.text}>
-                        {note}
-                    </AppText>
                     <CommentCount count={commentCount} />
                 </View>
             </SurfaceCard>
@@ -84,5 +88,7 @@ const styles = StyleSheet.create({
     avatar: { position: "absolute", top: spacing.lg, left: spacing.lg },
     venue: { flexDirection: "row", gap: spacing.xs },
     venueIcon: { marginTop: spacing.xxs },
+    footer: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
+    details: { flex: 1, gap: spacing.sm },
     badges: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 });

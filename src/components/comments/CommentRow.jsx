@@ -24,7 +24,9 @@ export default function CommentRow({ comment, isOwn, now, onMenuPress }) {
                         <AppText variant="label" numberOfLines={1} style={styles.name}>
                             {name}
                         </AppText>
-                        <AppText variant="caption">{formatRelativeTime(comment.createdAt, now)}</AppText>
+                        <AppText variant="caption" style={styles.time}>
+                            {formatRelativeTime(comment.createdAt, now)}
+                        </AppText>
                     </View>
                     <AppText selectable>{comment.text}</AppText>
                 </View>
@@ -53,5 +55,6 @@ const styles = StyleSheet.create({
     ownBubble: { backgroundColor: applyOpacity(colors.primary, 0.12) },
     content: { flex: 1, gap: spacing.xxs, paddingLeft: spacing.md, paddingVertical: spacing.sm },
     heading: { flexDirection: "row", alignItems: "center", columnGap: spacing.sm },
+    time: { flexShrink: 0 },
     name: { flexShrink: 1 },
 });
