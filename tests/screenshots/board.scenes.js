@@ -8,6 +8,9 @@ import { expect, test } from "../support/browser/fixtures.js";
 import { failBackend, navigateTo, stallBackend } from "../support/browser/pageStates.js";
 import { updateDocument } from "../support/documents.js";
 
+// react-native-paper-dates renders unnamed elements in its dialogs, and has no props that name them.
+const PICKER_OPTIONS = { exclude: "[aria-modal]" };
+
 function getButton(page, name) {
     return page.getByRole("button", { name, exact: true });
 }
@@ -53,10 +56,10 @@ test("new challenge", async ({ openApp, t, capture }) => {
     await capture(page, "form-errors");
 
     await page.getByRole("button", { name: `${t("board.form.date")}:` }).click();
-    await capture(page, "form-date");
+    await capture(page, "form-date", PICKER_OPTIONS);
     await getButton(page, t("common.done")).click();
     await page.getByRole("button", { name: `${t("board.form.time")}:` }).click();
-    await capture(page, "form-time");
+    await capture(page, "form-time", PICKER_OPTIONS);
 });
 
 test("challenge detail", async ({ openApp, t, capture }) => {
