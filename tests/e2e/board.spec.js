@@ -5,8 +5,11 @@ import { HOUR_MS, MINUTE_MS } from "@spinward/domain";
 import { createChallenge, createComment } from "../../dev/seed/createChallenge.js";
 import { createPlayer } from "../../dev/seed/createPlayer.js";
 import { expect, test } from "../support/browser/fixtures.js";
+import { navigateTo } from "../support/browser/pageStates.js";
 import { pickSchedule } from "../support/browser/pickSchedule.js";
 import { reloadOffline } from "../support/browser/reloadOffline.js";
+import { readCollection } from "../support/documents.js";
+import { waitUntil } from "../support/waitUntil.js";
 
 // Tests share one project, so each has its own city and finds its rows by a unique venue.
 function createVenue() {
@@ -120,4 +123,48 @@ test("a moderator hides a reported comment, and it leaves the reporter's thread"
     await expect(page.getByText(text)).toBeHidden();
     await moderatorPage.getByRole("tab", { name: "Hidden" }).click();
     await expect(moderatorPage.getByText(text)).toBeVisible();
+});
+
+test("an author works through a busy thread and closes the challenge", async ({ openApp }) => {
+    const [author, commenter] = await Promise.all([createPlayer({ homeCity: "TW-TTT" }), createPlayer()]);
+    const venue = createVenue();
+    const parentId = await createChallenge({ authorId: author.userId, city: "TW-TTT", venue });
+    for (let number = 1; number <= 21; number += 1) {
+        await createComment({ authorId: commenter.userId, parentId, text: `Question ${number}` });
+    }
+    await waitUntil(async () => (await readCollection(`users/${author.userId}/notifications`)).length === 21);
+    const page = await openApp({ player: author, path: "/notifications" });
+
+    await test.step("marks more than a page of notifications as read", async () => {
+        await page.getByRole("button", { name: "Mark all as read" }).click();
+        await expect(page.getByRole("button", { name: "Mark all as read" })).toBeHidden();
+        await expect(page.getByRole("button", { name: /^Unread/ })).toHaveCount(0);
+    });
+
+    await test.step("pages to the first comment", async () => {
+        await page.getByRole("button", { name: "commented on a challenge" }).first().click();
+        await page.getByRole("button", { name: "Show earlier comments" }).click();
+        await expect(page.getByText("Question 1", { exact: true })).toBeVisible();
+    });
+
+    await test.step("sends an answer, which scrolls into view, and deletes it", async () => {
+        await page.getByRole("textbox", { name: "Write a comment" }).fill("We are full");
+        await page.getByRole("button", { name: "Send comment" }).click();
+        await expect(page.getByRole("button", { name: "Delete comment" })).toBeInViewport();
+        await page.getByRole("button", { name: "Delete comment" }).click();
+        await page.getByRole("button", { name: "Delete", exact: true }).click();
+        await expect(page.getByText("We are full")).toHaveCount(0);
+    });
+
+    await test.step("closes the challenge, which leaves the Board", async () => {
+        await page.getByRole("button", { name: "More actions" }).click();
+        await page.getByRole("button", { name: "Close challenge" }).click();
+        await page
+            .getByRole("dialog", { name: "Close this challenge?" })
+            .getByRole("button", { name: "Close challenge" })
+            .click();
+        await expect(page.getByText("Challenge closed")).toBeVisible();
+        await navigateTo(page, "/");
+        await expect(page.getByText("The arena is open")).toBeVisible();
+    });
 });
