@@ -11,7 +11,7 @@ import { deleteOwnedDocument, updateOwnedDocument } from "./core/ownedWrites.js"
 import { usePagedQuery } from "./core/serverQueries.js";
 import { useCreateContent } from "./useCreateContent.js";
 
-const LISTS_KEY = ["challenges"];
+export const CHALLENGE_LISTS_QUERY_KEY = ["challenges"];
 
 function buildListQuery(firestore, { city, mode, isMine }, userId) {
     const challenges = collection(firestore, "challenges");
@@ -47,7 +47,11 @@ function useRefetchOnNewChallenge(filter, buildQuery, listQuery) {
 export function useChallenges(filter, now) {
     const { userId } = useSession();
     const buildQuery = (firestore) => buildListQuery(firestore, filter, userId);
-    const listQuery = usePagedQuery({ queryKey: [...LISTS_KEY, filter], buildQuery, persist: true });
+    const listQuery = usePagedQuery({
+        queryKey: [...CHALLENGE_LISTS_QUERY_KEY, filter],
+        buildQuery,
+        persist: true,
+    });
     useRefetchOnNewChallenge(filter, buildQuery, listQuery);
     const rows = useMemo(
         () =>
@@ -61,7 +65,7 @@ export function useChallenges(filter, now) {
 
 function findListedChallenge(queryClient, challengeId) {
     return queryClient
-        .getQueriesData({ queryKey: LISTS_KEY })
+        .getQueriesData({ queryKey: CHALLENGE_LISTS_QUERY_KEY })
         .flatMap(([, list]) => list?.pages.flatMap((page) => page.rows) ?? [])
         .find(({ id }) => id === challengeId);
 }
@@ -70,7 +74,9 @@ function findListedChallenge(queryClient, challengeId) {
 function updateListedChallenge(queryClient, challengeId, challenge) {
     const updateRows = (rows) =>
         rows.map((row) => (row.id === challengeId ? challenge : row)).filter(Boolean);
-    for (const { queryKey, state } of queryClient.getQueryCache().findAll({ queryKey: LISTS_KEY })) {
+    for (const { queryKey, state } of queryClient
+        .getQueryCache()
+        .findAll({ queryKey: CHALLENGE_LISTS_QUERY_KEY })) {
         const pages = state.data?.pages.map((page) => ({ ...page, rows: updateRows(page.rows) }));
         // The other rows are as old as before, so the list keeps its time.
         queryClient.setQueryData(queryKey, pages && { ...state.data, pages }, {
@@ -107,29 +113,29 @@ export function usePostChallenge() {
                 authorId,
                 scheduledAt: scheduledAt && Timestamp.fromMillis(scheduledAt),
             }),
-        invalidates: [LISTS_KEY],
+        invalidates: [CHALLENGE_LISTS_QUERY_KEY],
     });
 }
 
 export function useAcceptChallenge(options) {
-    return useCallable("acceptChallenge", { invalidates: [LISTS_KEY], ...options });
+    return useCallable("acceptChallenge", { invalidates: [CHALLENGE_LISTS_QUERY_KEY], ...options });
 }
 
 export function useWithdrawFromChallenge(options) {
-    return useCallable("withdrawFromChallenge", { invalidates: [LISTS_KEY], ...options });
+    return useCallable("withdrawFromChallenge", { invalidates: [CHALLENGE_LISTS_QUERY_KEY], ...options });
 }
 
 export function useCloseChallenge(options) {
     return useAction(
         ({ challengeId }, { firebase }) =>
             updateOwnedDocument(firebase, `challenges/${challengeId}`, { status: "closed" }),
-        { invalidates: [LISTS_KEY], ...options },
+        { invalidates: [CHALLENGE_LISTS_QUERY_KEY], ...options },
     );
 }
 
 export function useDeleteChallenge(options) {
     return useAction(
         ({ challengeId }, { firebase }) => deleteOwnedDocument(firebase, `challenges/${challengeId}`),
-        { invalidates: [LISTS_KEY], ...options },
+        { invalidates: [CHALLENGE_LISTS_QUERY_KEY], ...options },
     );
 }
