@@ -8,7 +8,7 @@ import { createPublicTextSchema } from "../moderation/abusiveWords.js";
 export const CHALLENGE_MODES = ["instant", "scheduled"];
 export const CHALLENGE_VENUE_MAX_LENGTH = 60;
 export const CHALLENGE_NOTE_MAX_LENGTH = 200;
-export const CHALLENGE_MIN_LEAD_MINUTES = 15;
+const CHALLENGE_MIN_LEAD_MINUTES = 15;
 export const CHALLENGE_MAX_LEAD_DAYS = 365;
 
 /** Returns the reason code for which a scheduled time is refused at the time `now`, or null. */
