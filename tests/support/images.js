@@ -28,6 +28,14 @@ export async function createPortraitPhoto({ width, height }) {
         .toBuffer();
 }
 
+/** Builds a 1,600 px square PNG of noise, which is above 2 MB as a JPEG of quality 0.8. */
+export function createNoisePng() {
+    const noise = { type: "gaussian", mean: 128, sigma: 400 };
+    return sharp({ create: { width: 1600, height: 1600, channels: 3, noise } })
+        .png()
+        .toBuffer();
+}
+
 export async function downloadImage(url) {
     const response = await fetch(url);
     return Buffer.from(await response.arrayBuffer());
