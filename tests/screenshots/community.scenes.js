@@ -39,14 +39,14 @@ test("feed", async ({ openApp, t, capture }) => {
 
     await getButton(page, t("common.city.all")).click();
     await page.getByRole("radio", { name: t("cities.TW-HUA") }).click();
-    await expect(page.getByText(t("community.feed.emptyTitle"))).toBeVisible();
+    await expect(page.getByRole("heading", { name: t("community.feed.emptyTitle") })).toBeVisible();
     await capture(page, "feed-empty");
 
     const resumeBackend = await stallBackend(page);
     await selectCategory("mods");
     await capture(page, "feed-loading");
     resumeBackend();
-    await expect(page.getByText(t("community.feed.emptyTitle"))).toBeVisible();
+    await expect(page.getByRole("heading", { name: t("community.feed.emptyTitle") })).toBeVisible();
 
     await failBackend(page);
     await selectCategory("trade");
