@@ -1,14 +1,15 @@
 import { ACTIVE_CHALLENGE_STATUSES, buildChallenge, isChallengeActive } from "@spinward/domain";
-import { useQueryClient } from "@tanstack/react-query";
 import { and, collection, limit, or, orderBy, query, Timestamp, where } from "firebase/firestore";
 import { useEffect, useEffectEvent, useMemo } from "react";
 
 import { useSession } from "../context/session.js";
 import { useUnblockedRows } from "./blockedUsers.js";
 import { useAction, useCallable } from "./core/actions.js";
-import { useLiveDocument, useLiveRows } from "./core/liveQueries.js";
+import { useListedDocument } from "./core/listedDocuments.js";
+import { useLiveRows } from "./core/liveQueries.js";
 import { deleteOwnedDocument, updateOwnedDocument } from "./core/ownedWrites.js";
 import { usePagedQuery } from "./core/serverQueries.js";
+import { useProfilePrefetch } from "./profiles.js";
 import { useCreateContent } from "./useCreateContent.js";
 
 export const CHALLENGE_LISTS_QUERY_KEY = ["challenges"];
@@ -53,6 +54,7 @@ export function useChallenges(filter, now) {
         persist: true,
     });
     useRefetchOnNewChallenge(filter, buildQuery, listQuery);
+    useProfilePrefetch(listQuery.rows.map(({ authorId }) => authorId));
     const rows = useMemo(
         () =>
             listQuery.rows.filter(
@@ -63,45 +65,12 @@ export function useChallenges(filter, now) {
     return useUnblockedRows({ ...listQuery, rows });
 }
 
-function findListedChallenge(queryClient, challengeId) {
-    return queryClient
-        .getQueriesData({ queryKey: CHALLENGE_LISTS_QUERY_KEY })
-        .flatMap(([, list]) => list?.pages.flatMap((page) => page.rows) ?? [])
-        .find(({ id }) => id === challengeId);
-}
-
-/** Replaces a challenge in every cached list, or removes it when `challenge` is null. */
-function updateListedChallenge(queryClient, challengeId, challenge) {
-    const updateRows = (rows) =>
-        rows.map((row) => (row.id === challengeId ? challenge : row)).filter(Boolean);
-    for (const { queryKey, state } of queryClient
-        .getQueryCache()
-        .findAll({ queryKey: CHALLENGE_LISTS_QUERY_KEY })) {
-        const pages = state.data?.pages.map((page) => ({ ...page, rows: updateRows(page.rows) }));
-        // The other rows are as old as before, so the list keeps its time.
-        queryClient.setQueryData(queryKey, pages && { ...state.data, pages }, {
-            updatedAt: state.dataUpdatedAt,
-        });
-    }
-}
-
-/** Listens to one challenge. It starts from the cached lists, and keeps them current without further reads. */
 export function useChallenge(challengeId) {
-    const queryClient = useQueryClient();
-    const liveQuery = useLiveDocument({
-        queryKey: ["challenge", challengeId],
-        path: `challenges/${challengeId}`,
-        persist: true,
+    return useListedDocument({
+        listsKey: CHALLENGE_LISTS_QUERY_KEY,
+        collectionPath: "challenges",
+        documentId: challengeId,
     });
-    const { data, isLive } = liveQuery;
-
-    useEffect(() => {
-        if (isLive && data !== undefined) {
-            updateListedChallenge(queryClient, challengeId, data);
-        }
-    }, [queryClient, challengeId, data, isLive]);
-
-    return { ...liveQuery, data: data === undefined ? findListedChallenge(queryClient, challengeId) : data };
 }
 
 export function usePostChallenge() {

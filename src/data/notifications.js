@@ -9,6 +9,7 @@ import { useLiveRows } from "./core/liveQueries.js";
 import { updateOwnedDocument } from "./core/ownedWrites.js";
 import { runRequest } from "./core/requestErrors.js";
 import { readRows, usePagedQuery } from "./core/serverQueries.js";
+import { useProfilePrefetch } from "./profiles.js";
 
 const LIST_KEY = ["notifications"];
 // The badge shows "9+" from ten on.
@@ -46,6 +47,7 @@ export function useNotifications() {
         buildQuery: (firestore) => collection(firestore, getNotificationsPath(userId)),
         persist: true,
     });
+    useProfilePrefetch(listQuery.rows.map(({ actorId }) => actorId));
     const refetch = useEffectEvent(() => listQuery.refetch());
 
     useEffect(() => {

@@ -1,18 +1,36 @@
 import { MINUTE_MS } from "@spinward/domain";
+import { useQueries } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
+import { useServices } from "../context/services.js";
 import { useSession } from "../context/session.js";
-import { readDocument, useServerQuery } from "./core/serverQueries.js";
+import { buildQueryOptions, readDocument, useServerQuery } from "./core/serverQueries.js";
 
 const PROFILE_STALE_TIME_MS = 5 * MINUTE_MS;
-
-export function getProfileQueryKey(userId) {
-    return ["profile", userId];
-}
 
 async function readProfile(firestore, userId) {
     const profile = await readDocument(firestore, `users/${userId}`);
     return profile?.deletedAt ? null : profile;
+}
+
+function describeProfileQuery(userId) {
+    return {
+        queryKey: ["profile", userId],
+        read: ({ firestore }) => readProfile(firestore, userId),
+        staleTime: PROFILE_STALE_TIME_MS,
+        persist: true,
+    };
+}
+
+/** Caches the profiles of a list's rows, so that rows outside the viewport also have their names offline. */
+export function useProfilePrefetch(userIds) {
+    const { firebase } = useServices();
+    const session = useSession();
+    const otherUserIds = [...new Set(userIds)].filter((userId) => userId && userId !== session.userId);
+    useQueries({
+        queries: otherUserIds.map((userId) => buildQueryOptions(firebase, describeProfileQuery(userId))),
+        combine: () => null,
+    });
 }
 
 /**
@@ -23,11 +41,9 @@ export function useProfile(userId, { staleTime = PROFILE_STALE_TIME_MS } = {}) {
     const session = useSession();
     const isOtherPlayer = Boolean(userId) && userId !== session.userId;
     const profileQuery = useServerQuery({
-        queryKey: getProfileQueryKey(userId),
-        read: ({ firestore }) => readProfile(firestore, userId),
+        ...describeProfileQuery(userId),
         enabled: isOtherPlayer,
         staleTime,
-        persist: true,
     });
     if (isOtherPlayer) {
         return profileQuery;

@@ -39,19 +39,20 @@ function describeQueryState({ isPending, isPaused, error, dataUpdatedAt, refetch
     };
 }
 
+/** Converts useServerQuery's options to TanStack's. */
+export function buildQueryOptions(firebase, { read, persist = false, ...options }) {
+    return { ...options, queryFn: () => runRequest(() => read(firebase)), meta: { persist } };
+}
+
 /**
  * Reads once and caches. Returns `{ data, isPending, error, updatedAt, refetch }`.
  *
  * @param {object} options `read(firebase)` returns JSON data. `persist: true` also keeps it in AsyncStorage,
  *   which is unencrypted: never set it for private data. The rest goes to useQuery.
  */
-export function useServerQuery({ read, persist = false, ...options }) {
+export function useServerQuery(options) {
     const { firebase } = useServices();
-    const result = useQuery({
-        ...options,
-        queryFn: () => runRequest(() => read(firebase)),
-        meta: { persist },
-    });
+    const result = useQuery(buildQueryOptions(firebase, options));
     return { data: result.data, ...describeQueryState(result) };
 }
 

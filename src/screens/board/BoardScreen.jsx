@@ -16,7 +16,7 @@ import { useSession } from "../../context/session.js";
 import { useChallenges } from "../../data/challenges.js";
 import { useServerTime } from "../../data/core/serverTime.js";
 
-const FILTERS = ["all", ...CHALLENGE_MODES, "mine"];
+const FILTERS = ["all", "mine", ...CHALLENGE_MODES];
 const ALL_CITIES = "all";
 const CLOCK_INTERVAL_MS = 30 * SECOND_MS;
 
