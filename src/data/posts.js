@@ -2,16 +2,17 @@ import { canMarkPostSold } from "@spinward/domain";
 import { useQueryClient } from "@tanstack/react-query";
 import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
 import { collection, query, serverTimestamp, where } from "firebase/firestore";
-import { useEffect, useMemo } from "react";
+import { useMemo } from "react";
 
 import { useSession } from "../context/session.js";
 import { useUnblockedRows } from "./blockedUsers.js";
 import { useAction } from "./core/actions.js";
 import { callFunction } from "./core/callFunction.js";
-import { useLiveDocument } from "./core/liveQueries.js";
+import { replaceListedRow, useListedDocument } from "./core/listedDocuments.js";
 import { deleteOwnedDocument, updateOwnedDocument } from "./core/ownedWrites.js";
 import { usePagedQuery } from "./core/serverQueries.js";
 import { clearPostDraft } from "./postDraft.js";
+import { useProfilePrefetch } from "./profiles.js";
 
 const POST_LISTS_KEY = ["posts"];
 
@@ -23,35 +24,6 @@ function buildPostQuery(firestore, filters) {
     return query(collection(firestore, "posts"), ...constraints);
 }
 
-function findListedPost(queryClient, postId) {
-    return queryClient
-        .getQueriesData({ queryKey: POST_LISTS_KEY })
-        .flatMap(([, list]) => list?.pages.flatMap((page) => page.rows) ?? [])
-        .find((post) => post.id === postId);
-}
-
-/** Replaces a post in every cached list, or removes it when `post` is null, without reading the lists again. */
-function replaceListedPost(queryClient, postId, post) {
-    const replaceInPage = (page) => ({
-        ...page,
-        rows: page.rows.map((row) => (row.id === postId ? post : row)).filter(Boolean),
-    });
-    for (const { queryKey, state } of queryClient.getQueryCache().findAll({ queryKey: POST_LISTS_KEY })) {
-        // Writing a list marks it as valid, so one that awaits a refresh is marked again.
-        const { data: list, dataUpdatedAt, isInvalidated } = state;
-        if (list) {
-            queryClient.setQueryData(
-                queryKey,
-                { ...list, pages: list.pages.map(replaceInPage) },
-                { updatedAt: dataUpdatedAt },
-            );
-        }
-        if (isInvalidated) {
-            queryClient.invalidateQueries({ queryKey, refetchType: "none" });
-        }
-    }
-}
-
 /** The public posts, without those of blocked players. A null `city` or `category` means all. */
 export function usePostFeed({ city, category }) {
     const feed = usePagedQuery({
@@ -59,6 +31,7 @@ export function usePostFeed({ city, category }) {
         buildQuery: (firestore) => buildPostQuery(firestore, { hidden: false, city, category }),
         persist: true,
     });
+    useProfilePrefetch(feed.rows.map(({ authorId }) => authorId));
     // An open post that a moderator hides is copied into the cached pages.
     const rows = useMemo(() => feed.rows.filter((post) => !post.hidden), [feed.rows]);
     return useUnblockedRows({ ...feed, rows });
@@ -74,19 +47,8 @@ export function useMyPosts() {
     });
 }
 
-/** One live post. A list's copy is shown until the server answers, and the lists follow its changes. */
 export function usePost(postId) {
-    const queryClient = useQueryClient();
-    const postQuery = useLiveDocument({ queryKey: ["post", postId], path: `posts/${postId}` });
-    const { data: post, isLive } = postQuery;
-
-    useEffect(() => {
-        if (isLive && post !== undefined) {
-            replaceListedPost(queryClient, postId, post);
-        }
-    }, [queryClient, postId, post, isLive]);
-
-    return post === undefined ? { ...postQuery, data: findListedPost(queryClient, postId) } : postQuery;
+    return useListedDocument({ listsKey: POST_LISTS_KEY, collectionPath: "posts", documentId: postId });
 }
 
 /** Publishes `{ draftId, content }` and returns `{ postId }`. */
@@ -131,7 +93,7 @@ export function useDeletePost(postId, { onSuccess, ...options }) {
     return useAction((_, { firebase }) => deleteOwnedDocument(firebase, `posts/${postId}`), {
         ...options,
         onSuccess() {
-            replaceListedPost(queryClient, postId, null);
+            replaceListedRow(queryClient, POST_LISTS_KEY, postId, null);
             onSuccess();
         },
     });

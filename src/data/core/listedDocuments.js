@@ -11,7 +11,7 @@ function findListedRow(queryClient, listsKey, rowId) {
 }
 
 /** Replaces a row in every cached list, or removes it when `newRow` is null. */
-function replaceListedRow(queryClient, listsKey, rowId, newRow) {
+export function replaceListedRow(queryClient, listsKey, rowId, newRow) {
     const replaceInPage = (page) => ({
         ...page,
         rows: page.rows.map((row) => (row.id === rowId ? newRow : row)).filter(Boolean),
