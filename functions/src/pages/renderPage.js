@@ -1,3 +1,4 @@
+import { buildTopSvg } from "@spinward/domain";
 import { accepts } from "hono/accepts";
 import { html, raw } from "hono/html";
 
@@ -16,18 +17,7 @@ const SHELL_TEXT = {
     },
 };
 
-const LOGO = html`<svg width="28" height="28" viewBox="0 0 28 28" aria-hidden="true">
-    <circle
-        cx="14"
-        cy="14"
-        r="11"
-        fill="#354e16"
-        stroke="#b1d18a"
-        stroke-width="4"
-        stroke-dasharray="9 2.5"
-    />
-    <circle cx="14" cy="14" r="4" fill="#cdeda3" />
-</svg>`;
+const LOGO = raw(buildTopSvg({ size: 32 }));
 
 /** Returns "en" or "zh-TW", from the `lang` query parameter or else the browser's first language. */
 export function getPageLanguage(context) {
