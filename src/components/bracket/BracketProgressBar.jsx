@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme/theme.js";
 import AppText from "../common/AppText.jsx";
 import ProgressTrack from "../common/ProgressTrack.jsx";
-import RoundIconButton from "../common/RoundIconButton.jsx";
 import SurfaceCard from "../common/SurfaceCard.jsx";
+import BracketNavigationButtons from "./BracketNavigationButtons.jsx";
 
-/** The bar under a bracket: its progress, and the ways to move around it. `onFit` is given only with a grid. */
-export default function BracketProgressBar({ playedCount, matchCount, onSearch, onChooseRound, onFit }) {
+/** The bar under a bracket: its progress, and the ways to move around it. */
+export default function BracketProgressBar({ playedCount, matchCount, ...buttonProps }) {
     const { t } = useTranslation();
     const progressText = t("bracket.progress", { playedCount, matchCount });
     return (
@@ -19,15 +19,7 @@ export default function BracketProgressBar({ playedCount, matchCount, onSearch, 
                 </AppText>
                 <ProgressTrack progress={playedCount / matchCount} label={progressText} height={6} />
             </View>
-            <RoundIconButton icon="magnify" label={t("bracket.search.title")} onPress={onSearch} />
-            <RoundIconButton
-                icon="format-list-numbered"
-                label={t("bracket.grid.rounds")}
-                onPress={onChooseRound}
-            />
-            {onFit && (
-                <RoundIconButton icon="fit-to-screen-outline" label={t("bracket.grid.fit")} onPress={onFit} />
-            )}
+            <BracketNavigationButtons {...buttonProps} />
         </SurfaceCard>
     );
 }

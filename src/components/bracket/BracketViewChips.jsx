@@ -1,4 +1,5 @@
 import { BRACKET_SECTIONS } from "@spinward/domain";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import ChipRow from "../common/ChipRow.jsx";
@@ -7,7 +8,7 @@ import RoundIconButton from "../common/RoundIconButton.jsx";
 
 const CHIP_VIEWS = ["ready", ...BRACKET_SECTIONS];
 
-export default function BracketViewChips({ view, readyCount, onChange }) {
+function BracketViewChips({ view, readyCount, onChange }) {
     const { t } = useTranslation();
     return (
         <ChipRow>
@@ -28,3 +29,5 @@ export default function BracketViewChips({ view, readyCount, onChange }) {
         </ChipRow>
     );
 }
+
+export default memo(BracketViewChips);

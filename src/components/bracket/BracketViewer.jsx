@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { BRACKET_SECTIONS, describeBracket } from "@spinward/domain";
-import { useMemo, useRef, useState } from "react";
+import { useCallback, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useIsOnline } from "../../context/connectivity.js";
 import { useSession } from "../../context/session.js";
 import { useBracketRole } from "../../data/brackets/editAccess.js";
 import NoticeStrip from "../common/NoticeStrip.jsx";
-import RoundIconButton from "../common/RoundIconButton.jsx";
 import ScreenLayout from "../layout/ScreenLayout.jsx";
 import BracketContent from "./BracketContent.jsx";
+import BracketHeaderActions from "./BracketHeaderActions.jsx";
 import BracketProgressBar from "./BracketProgressBar.jsx";
 import BracketViewChips from "./BracketViewChips.jsx";
 import BracketMenu from "./sheets/BracketMenu.jsx";
@@ -41,12 +41,14 @@ export default function BracketViewer({ bracket, results, isDisconnected, update
     const [sheetName, setSheetName] = useState(null);
     const { view } = position;
     const canEdit = role === "owner" || role === "editor";
-    const getSheetProps = (name) => ({ visible: sheetName === name, onClose: () => setSheetName(null) });
 
-    function handleJump(nextView, focusedSlot, highlightedSeed) {
-        setPosition({ view: nextView, focusedSlot, highlightedSeed, key: position.key + 1 });
+    // Stable callbacks let the memoised controls skip the render that each arriving result causes.
+    const handleSheetClose = useCallback(() => setSheetName(null), []);
+    const handleJump = useCallback((nextView, focusedSlot, highlightedSeed) => {
+        setPosition(({ key }) => ({ view: nextView, focusedSlot, highlightedSeed, key: key + 1 }));
         setSheetName(null);
-    }
+    }, []);
+    const handleFit = useCallback(() => gridRef.current?.toggleFit(), []);
 
     function handleToggleListMode() {
         setIsListMode(!isListMode);
@@ -77,34 +79,19 @@ export default function BracketViewer({ bracket, results, isDisconnected, update
             <BracketViewChips view={view} readyCount={state.readyMatches.length} onChange={handleJump} />
         </>
     );
-    const actions = (
-        <>
-            <RoundIconButton
-                icon="share-variant-outline"
-                label={t("common.share")}
-                onPress={() => setSheetName("share")}
-            />
-            <RoundIconButton
-                icon="dots-horizontal"
-                label={t("common.moreActions")}
-                onPress={() => setSheetName("menu")}
-            />
-        </>
-    );
     const footer = (
         <BracketProgressBar
             playedCount={state.playedCount}
             matchCount={state.matchCount}
-            onSearch={() => setSheetName("search")}
-            onChooseRound={() => setSheetName("rounds")}
-            onFit={BRACKET_SECTIONS.includes(view) && !isListMode ? () => gridRef.current?.toggleFit() : null}
+            onOpenSheet={setSheetName}
+            onFit={BRACKET_SECTIONS.includes(view) && !isListMode ? handleFit : null}
         />
     );
 
     return (
         <ScreenLayout
             title={bracket.title}
-            actions={actions}
+            actions={<BracketHeaderActions onOpenSheet={setSheetName} />}
             toolbar={toolbar}
             footer={footer}
             updatedAt={updatedAt}
@@ -132,30 +119,37 @@ export default function BracketViewer({ bracket, results, isDisconnected, update
                     onClose={() => setSelectedSlot(null)}
                 />
             )}
-            <PlayerSearchSheet
-                playerNames={bracket.playerNames}
-                state={state}
-                onJump={handleJump}
-                {...getSheetProps("search")}
-            />
-            <RoundPickerSheet
-                rounds={state.rounds}
-                isListMode={isListMode}
-                onToggleListMode={handleToggleListMode}
-                onJump={handleJump}
-                {...getSheetProps("rounds")}
-            />
-            <ShareSheet bracket={bracket} {...getSheetProps("share")} />
-            <UnlockSheet
-                bracket={bracket}
-                message={t("bracket.access.unlockMessage")}
-                {...getSheetProps("unlock")}
-            />
+            {sheetName === "search" && (
+                <PlayerSearchSheet
+                    playerNames={bracket.playerNames}
+                    state={state}
+                    onJump={handleJump}
+                    onClose={handleSheetClose}
+                />
+            )}
+            {sheetName === "rounds" && (
+                <RoundPickerSheet
+                    rounds={state.rounds}
+                    isListMode={isListMode}
+                    onToggleListMode={handleToggleListMode}
+                    onJump={handleJump}
+                    onClose={handleSheetClose}
+                />
+            )}
+            {sheetName === "share" && <ShareSheet bracket={bracket} onClose={handleSheetClose} />}
+            {sheetName === "unlock" && (
+                <UnlockSheet
+                    bracket={bracket}
+                    message={t("bracket.access.unlockMessage")}
+                    onClose={handleSheetClose}
+                />
+            )}
             <BracketMenu
                 bracket={bracket}
                 role={role}
-                onShowHistory={() => handleJump("history")}
-                {...getSheetProps("menu")}
+                onChangeView={handleJump}
+                visible={sheetName === "menu"}
+                onClose={handleSheetClose}
             />
         </ScreenLayout>
     );

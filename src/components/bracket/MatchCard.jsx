@@ -5,22 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { colors, radii } from "../../theme/theme.js";
 import AppText from "../common/AppText.jsx";
 import PressableSurface from "../common/PressableSurface.jsx";
+import { areMatchPropsEqual } from "./areMatchPropsEqual.js";
 import { CARD_BODY_HEIGHT, CARD_HEADER_HEIGHT } from "./grid/gridLayout.js";
 import MatchCardSide from "./MatchCardSide.jsx";
 import { formatMatchSummary, formatMatchTitle, MATCH_SIDES } from "./matchText.js";
-
-const DISPLAYED_FIELDS = [
-    "slot",
-    "stage",
-    "status",
-    "aSeed",
-    "bSeed",
-    "aName",
-    "bName",
-    "aScore",
-    "bScore",
-    "winner",
-];
 
 /** A match, as a button that calls `onSelect(slot)`. `isListed` adds the round's name and lets the text grow. */
 function MatchCard({ match, highlightedSeed, isListed = false, onSelect }) {
@@ -63,16 +51,7 @@ function MatchCard({ match, highlightedSeed, isListed = false, onSelect }) {
     );
 }
 
-// Every result rebuilds all match objects but changes only a few, so cards compare by value.
-function arePropsEqual({ match: previousMatch, ...previousProps }, { match, ...props }) {
-    return (
-        Object.keys(props).every((key) => props[key] === previousProps[key]) &&
-        DISPLAYED_FIELDS.every((field) => match[field] === previousMatch[field]) &&
-        MATCH_SIDES.every((side) => match[`${side}Source`].slot === previousMatch[`${side}Source`].slot)
-    );
-}
-
-export default memo(MatchCard, arePropsEqual);
+export default memo(MatchCard, areMatchPropsEqual);
 
 const styles = StyleSheet.create({
     header: { flexDirection: "row", alignItems: "center", minHeight: CARD_HEADER_HEIGHT },

@@ -1,9 +1,13 @@
 import { parseSnapshot } from "@spinward/domain";
 import { useQueryClient } from "@tanstack/react-query";
+import { useEffect, useEffectEvent, useRef } from "react";
 
 import { useAction } from "../core/actions.js";
 import { useListener } from "../core/liveQueries.js";
 import { appendResult, buildNewerResultsQuery } from "./appendResult.js";
+
+// The SDK's work for each snapshot grows with the listener's result set, so the listener restarts beyond this size.
+const MAX_LISTENED_RESULT_COUNT = 16;
 
 function getResultsQueryKey(shareSlug) {
     return ["bracketResults", shareSlug];
@@ -14,16 +18,28 @@ export function useBracketResults(shareSlug) {
     const queryClient = useQueryClient();
     const queryKey = getResultsQueryKey(shareSlug);
     const getCachedResults = () => queryClient.getQueryData(queryKey) ?? [];
-    return useListener({
+    const listenedCountRef = useRef(0);
+    const resultsQuery = useListener({
         queryKey,
         buildTarget: (firestore) => buildNewerResultsQuery(firestore, shareSlug, getCachedResults().length),
         parse(snapshot) {
+            listenedCountRef.current = snapshot.size;
             const cachedResults = getCachedResults();
             const newDocuments = snapshot.docs.filter(({ id }) => Number(id) > cachedResults.length);
             return [...cachedResults, ...newDocuments.map(parseSnapshot)];
         },
         persist: true,
     });
+
+    const restartLargeListener = useEffectEvent(() => {
+        if (listenedCountRef.current > MAX_LISTENED_RESULT_COUNT) {
+            listenedCountRef.current = 0;
+            resultsQuery.refetch();
+        }
+    });
+    useEffect(() => restartLargeListener(), [resultsQuery.updatedAt]);
+
+    return resultsQuery;
 }
 
 /** Saves `{ bracket, seenResults, newResult }`; see appendResult. */

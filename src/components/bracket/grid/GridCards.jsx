@@ -1,7 +1,5 @@
-import { StyleSheet, View } from "react-native";
-
-import MatchCard from "../MatchCard.jsx";
-import { CARD_WIDTH, isCardInBounds, isConnectorInBounds } from "./gridLayout.js";
+import GridCard from "./GridCard.jsx";
+import { isCardInBounds, isConnectorInBounds } from "./gridLayout.js";
 import MatchConnector from "./MatchConnector.jsx";
 
 /** The cards and connectors of the `cells` that lie within `bounds`. */
@@ -22,14 +20,15 @@ export default function GridCards({ cells, bounds, highlightedSeed, onSelectMatc
             {cells
                 .filter((cell) => isCardInBounds(cell, bounds))
                 .map(({ match, left, top }) => (
-                    <View key={match.slot} style={[styles.cell, { left, top }]}>
-                        <MatchCard match={match} highlightedSeed={highlightedSeed} onSelect={onSelectMatch} />
-                    </View>
+                    <GridCard
+                        key={match.slot}
+                        match={match}
+                        left={left}
+                        top={top}
+                        highlightedSeed={highlightedSeed}
+                        onSelect={onSelectMatch}
+                    />
                 ))}
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    cell: { position: "absolute", width: CARD_WIDTH },
-});

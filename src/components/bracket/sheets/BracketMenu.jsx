@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { BRACKET_LIMITS, bracketPasswordFormSchema, bracketTitleFormSchema } from "@spinward/domain";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -16,13 +16,7 @@ import SafetyMenuSheet from "../../moderation/SafetyMenuSheet.jsx";
 import SingleFieldForm from "./SingleFieldForm.jsx";
 
 /** The "More actions" menu, with the sheets of the owner's actions. */
-export default function BracketMenu({
-    visible,
-    bracket: { shareSlug, title, ownerId },
-    role,
-    onShowHistory,
-    onClose,
-}) {
+function BracketMenu({ visible, bracket: { shareSlug, title, ownerId }, role, onChangeView, onClose }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const [sheetName, setSheetName] = useState(null);
@@ -63,7 +57,11 @@ export default function BracketMenu({
             onPress: () => setSheetName("delete"),
         },
     ];
-    const historyAction = { label: t("bracket.views.history"), icon: "history", onPress: onShowHistory };
+    const historyAction = {
+        label: t("bracket.views.history"),
+        icon: "history",
+        onPress: () => onChangeView("history"),
+    };
     const reportAction = role !== "guest" && {
         label: t("bracket.menu.report"),
         icon: "flag-outline",
@@ -122,3 +120,5 @@ export default function BracketMenu({
         </>
     );
 }
+
+export default memo(BracketMenu);

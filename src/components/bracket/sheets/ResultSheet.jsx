@@ -125,13 +125,14 @@ export default function ResultSheet({ bracket, results, match, isOwner, onClose 
                     onClose={() => setUnconfirmedResult(null)}
                 />
             )}
-            <UnlockSheet
-                visible={sheetName === "unlock"}
-                bracket={bracket}
-                message={t("bracket.access.expiredMessage")}
-                onUnlocked={() => saveResult(saving.variables)}
-                onClose={() => setSheetName(null)}
-            />
+            {sheetName === "unlock" && (
+                <UnlockSheet
+                    bracket={bracket}
+                    message={t("bracket.access.expiredMessage")}
+                    onUnlocked={() => saveResult(saving.variables)}
+                    onClose={() => setSheetName(null)}
+                />
+            )}
         </>
     );
 }

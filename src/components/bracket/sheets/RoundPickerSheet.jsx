@@ -7,7 +7,7 @@ import BottomSheet from "../../modals/BottomSheet.jsx";
 import { formatStageName } from "../matchText.js";
 
 /** Jumps to a round with `onJump(section, slot)`, and switches between the grid and the list. */
-export default function RoundPickerSheet({ visible, rounds, isListMode, onToggleListMode, onJump, onClose }) {
+export default function RoundPickerSheet({ rounds, isListMode, onToggleListMode, onJump, onClose }) {
     const { t } = useTranslation();
 
     function renderRound({ section, number, stage, matches }) {
@@ -37,8 +37,8 @@ export default function RoundPickerSheet({ visible, rounds, isListMode, onToggle
         />
     );
     return (
-        <BottomSheet visible={visible} title={t("bracket.grid.rounds")} footer={footer} onClose={onClose}>
-            <View>{visible && rounds.map(renderRound)}</View>
+        <BottomSheet visible title={t("bracket.grid.rounds")} footer={footer} onClose={onClose}>
+            <View>{rounds.map(renderRound)}</View>
         </BottomSheet>
     );
 }

@@ -10,7 +10,7 @@ import { useIsCompactScreen } from "../../layout/useIsCompactScreen.js";
 import BottomSheet from "../../modals/BottomSheet.jsx";
 import { useBracketLink } from "../useBracketLink.js";
 
-export default function ShareSheet({ visible, bracket, onClose }) {
+export default function ShareSheet({ bracket, onClose }) {
     const { t } = useTranslation();
     const isCompact = useIsCompactScreen();
     const { link, shareLink } = useBracketLink(bracket);
@@ -22,7 +22,7 @@ export default function ShareSheet({ visible, bracket, onClose }) {
         />
     );
     return (
-        <BottomSheet visible={visible} title={t("bracket.share.title")} footer={footer} onClose={onClose}>
+        <BottomSheet visible title={t("bracket.share.title")} footer={footer} onClose={onClose}>
             <AppText color={colors.onSurfaceVariant}>{t("bracket.share.message")}</AppText>
             <QrCodePanel value={link} label={t("bracket.share.qrCode")} size={isCompact ? 150 : 220} />
             <CopyChip text={link} label={t("bracket.share.copy")} style={styles.copy} />

@@ -7,7 +7,7 @@ import BottomSheet from "../../modals/BottomSheet.jsx";
 import SingleFieldForm from "./SingleFieldForm.jsx";
 
 /** Asks for the co-edit password. After a correct one it closes, then calls `onUnlocked`. */
-export default function UnlockSheet({ visible, bracket, message, onUnlocked, onClose }) {
+export default function UnlockSheet({ bracket, message, onUnlocked, onClose }) {
     const { t } = useTranslation();
     const unlock = useUnlockBracket(bracket);
 
@@ -19,7 +19,7 @@ export default function UnlockSheet({ visible, bracket, message, onUnlocked, onC
     }
 
     return (
-        <BottomSheet visible={visible} title={t("bracket.access.unlock")} onClose={onClose}>
+        <BottomSheet visible title={t("bracket.access.unlock")} onClose={onClose}>
             <SingleFieldForm
                 password
                 schema={bracketPasswordFormSchema}
