@@ -88,7 +88,7 @@ function renderSection(section, view) {
  * @param {object} view `{ bracket, state, text, language, followedSeed }`; `state` comes from describeBracket.
  */
 export function renderBracketBody(view) {
-    const { bracket, state, text, language, followedSeed } = view;
+    const { state, text, language, followedSeed } = view;
     return html`<div class="overview">
             <div id="summary" data-live>${renderSummary(view)}</div>
             <div class="card">

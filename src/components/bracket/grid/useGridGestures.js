@@ -14,6 +14,11 @@ import { clampTransform, getMountedBounds, getTranslationRanges, zoomTransform }
 
 const DRAG_RELEASE_MS = 100;
 
+function recordCurrentTime(sharedTime) {
+    "worklet";
+    sharedTime.set(Date.now());
+}
+
 /**
  * Pans and pinches a grid on the UI thread. React hears only when `mountedBounds` changes.
  *
@@ -66,7 +71,7 @@ export function useGridGestures(frame, initialTransform) {
                 );
             })
             .onEnd(({ velocityX, velocityY }) => {
-                dragEndTime.set(Date.now());
+                recordCurrentTime(dragEndTime);
                 const ranges = getTranslationRanges(frame, scale.get());
                 x.set(withDecay({ velocity: velocityX, clamp: ranges.x }));
                 y.set(withDecay({ velocity: velocityY, clamp: ranges.y }));
