@@ -55,7 +55,11 @@ export function useTournamentEditor(tournament) {
                     message: t(isDraft ? "events.editor.draftSaved" : "events.editor.saved"),
                 });
                 guard.allowLeave();
-                navigation.goBack();
+                if (isDraft) {
+                    navigation.popTo("Tabs", { screen: "Events" });
+                } else {
+                    navigation.goBack();
+                }
             },
             onError: showErrorMessage,
         });

@@ -30,6 +30,43 @@ test("the organiser's edit of a published tournament is saved", async () => {
     expect((await readDocument(path)).prizes).toBe("A trophy");
 });
 
+test("the organiser finishes a tournament after a confirmation", async () => {
+    const path = await renderOwnTournament();
+    await pressButton("More actions");
+
+    await pressButton("Finish tournament");
+    await screen.findByText("Finish this tournament?");
+    await pressButton("Finish tournament");
+
+    await screen.findByText("Tournament finished");
+    expect((await readDocument(path)).status).toBe("finished");
+});
+
+test("an entrant who leaves returns to an Events tab without the tournament", async () => {
+    const player = await createPlayer();
+    const { tournamentId } = await createTournament({
+        organiserId: "other",
+        entries: [{ userId: player.userId }],
+    });
+    await renderApp({ player, path: `/events/${tournamentId}` });
+    await pressButton("More actions");
+
+    await pressButton("Leave tournament");
+    await screen.findByText("Leave this tournament?");
+    await pressButton("Leave tournament");
+
+    expect(await screen.findByText("No tournaments yet")).toBeOnTheScreen();
+});
+
+test("a draft is saved without any diamonds and appears in the list", async () => {
+    await renderApp({ player: await createPlayer(), path: "/tournament-editor" });
+
+    fireEvent.changeText(await screen.findByLabelText("Name"), "Spring Open");
+    await pressButton("Save draft");
+
+    expect(await screen.findByRole("button", { name: /^Spring Open, Draft/ })).toBeOnTheScreen();
+});
+
 test("a draft is deleted after a confirmation", async () => {
     const path = await renderOwnTournament({ status: "draft" });
 
