@@ -2,9 +2,11 @@ import { StyleSheet, View } from "react-native";
 import { colors, spacing } from "../../theme/theme.js";
 import AppIcon from "./AppIcon.jsx";
 import AppText from "./AppText.jsx";
+import { useVoiceOverAnnouncement } from "./useVoiceOverAnnouncement.js";
 
 /** A translated error beside its field. It renders nothing without `message`. */
 export default function FieldError({ message, style }) {
+    useVoiceOverAnnouncement(message);
     if (!message) {
         return null;
     }

@@ -3,6 +3,7 @@ import { radii, sizes, spacing, toneVisuals } from "../../theme/theme.js";
 import AppIcon from "./AppIcon.jsx";
 import AppText from "./AppText.jsx";
 import PillButton from "./PillButton.jsx";
+import { useVoiceOverAnnouncement } from "./useVoiceOverAnnouncement.js";
 
 /** An inline notice. `tone` is "warning", "info", "success" or "error"; `title` is its bold lead-in. */
 export default function NoticeStrip({
@@ -15,10 +16,12 @@ export default function NoticeStrip({
     style,
 }) {
     const { color, backgroundColor, icon: toneIcon } = toneVisuals[tone];
+    useVoiceOverAnnouncement(tone === "error" && message);
     return (
         <View
             role={tone === "error" ? "alert" : "status"}
             aria-live="polite"
+            collapsable={false}
             style={[styles.strip, { backgroundColor }, style]}
         >
             <AppIcon name={icon ?? toneIcon} size={18} color={color} />

@@ -1,7 +1,7 @@
 import { countCharacters } from "@spinward/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput, View } from "react-native";
+import { Platform, StyleSheet, TextInput, View } from "react-native";
 import { colors, sizes, spacing, typography } from "../../theme/theme.js";
 import AppText from "./AppText.jsx";
 import FieldError from "./FieldError.jsx";
@@ -9,7 +9,9 @@ import FieldFrame from "./FieldFrame.jsx";
 import RoundIconButton from "./RoundIconButton.jsx";
 
 const MULTILINE_MIN_HEIGHT = 112;
-const MULTILINE_MAX_HEIGHT = 260;
+// iOS does not move an input that scrolls by itself above the keyboard, so there it grows with its text.
+const CAN_MULTILINE_SCROLL = Platform.OS !== "ios";
+const MULTILINE_MAX_HEIGHT = CAN_MULTILINE_SCROLL ? 260 : undefined;
 
 /**
  * A text input whose `label` floats above the text. `error` is translated text and replaces `hint`.
@@ -59,6 +61,7 @@ export default function TextField({
                     selectionColor={colors.primary}
                     keyboardAppearance="dark"
                     multiline={multiline}
+                    scrollEnabled={CAN_MULTILINE_SCROLL || !multiline}
                     secureTextEntry={password && !isRevealed}
                     {...(password && { autoCapitalize: "none", autoCorrect: false })}
                     onFocus={handleFocus}

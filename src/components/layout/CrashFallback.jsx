@@ -1,3 +1,5 @@
+import { hideAsync as hideSplashScreen } from "expo-splash-screen";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { colors } from "../../theme/theme.js";
@@ -6,6 +8,12 @@ import EmptyState from "../common/EmptyState.jsx";
 /** What `ErrorBoundary` shows. It needs no provider, since a provider may be what failed. */
 export default function CrashFallback({ onRestart }) {
     const { t } = useTranslation();
+
+    // The splash screen stays until the first screen renders, which a failure at launch prevents.
+    useEffect(() => {
+        hideSplashScreen();
+    }, []);
+
     return (
         <EmptyState
             color={colors.error}

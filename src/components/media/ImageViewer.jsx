@@ -65,6 +65,7 @@ export default function ImageViewer({ urls, initialIndex, onClose }) {
         <View
             role="dialog"
             aria-modal
+            accessibilityViewIsModal
             aria-label={t("community.media.viewer")}
             onAccessibilityEscape={onClose}
             style={styles.viewer}
@@ -88,9 +89,11 @@ export default function ImageViewer({ urls, initialIndex, onClose }) {
                         disabled={index === 0}
                         onPress={() => setIndex(index - 1)}
                     />
-                    <AppText variant="numeral" aria-live="polite">
-                        {t("community.media.counter", { number: index + 1, total: urls.length })}
-                    </AppText>
+                    <View aria-live="polite" collapsable={false}>
+                        <AppText variant="numeral">
+                            {t("community.media.counter", { number: index + 1, total: urls.length })}
+                        </AppText>
+                    </View>
                     <RoundIconButton
                         variant="plain"
                         icon="chevron-right"

@@ -47,6 +47,7 @@ export default function SheetPanel({ title, label = title, footer, onClose, chil
         <Animated.View
             role="dialog"
             aria-modal
+            accessibilityViewIsModal
             aria-label={label}
             onAccessibilityEscape={onClose}
             style={[styles.overlay, fadeStyle]}
