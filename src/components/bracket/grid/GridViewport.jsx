@@ -142,7 +142,7 @@ const styles = StyleSheet.create({
         paddingLeft: GRID_MARGIN,
         transformOrigin: "left center",
     },
-    roundName: { width: COLUMN_PITCH },
+    roundName: { width: COLUMN_PITCH, flexShrink: 0 },
     viewport: { flex: 1, overflow: "hidden" },
     content: { position: "absolute", transformOrigin: "left top" },
 });
