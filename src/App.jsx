@@ -1,5 +1,6 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
+import { preventAutoHideAsync as holdSplashScreen } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -14,6 +15,9 @@ import { createQueryClient } from "./data/core/queryClient.js";
 import { restoreLanguage } from "./locales/i18n.js";
 import RootNavigator from "./navigation/RootNavigator.jsx";
 import { FONT_SOURCES } from "./theme/fonts.js";
+
+// The navigator hides it, once the session, the cache and the fonts have loaded.
+holdSplashScreen();
 
 /** The whole app. The entry point chooses `services`: real ones in production, stand-ins in development. */
 export default function App({ services }) {

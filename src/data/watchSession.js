@@ -4,7 +4,7 @@ import { doc, onSnapshot } from "firebase/firestore";
 
 const SESSION_KEY = "spinward-session";
 
-export const SIGNED_OUT_SESSION = {
+const SIGNED_OUT_SESSION = {
     status: "signedOut",
     userId: null,
     profile: null,
@@ -77,7 +77,7 @@ export function watchSession({ firebase, keychain }, onChange) {
         }
     }
 
-    keychain.getItem(SESSION_KEY).then((storedSession) => {
+    function startWatching(storedSession) {
         if (isStopped) {
             return;
         }
@@ -85,7 +85,10 @@ export function watchSession({ firebase, keychain }, onChange) {
             publishSession({ ...JSON.parse(storedSession), status: "ready", isServerReachable: true });
         }
         stopWatchingAuth = onAuthStateChanged(firebase.auth, handleUser);
-    });
+    }
+
+    // Android cannot decrypt its keychain after some system changes, and the user must still be able to sign in.
+    keychain.getItem(SESSION_KEY).then(startWatching, () => startWatching(null));
 
     return () => {
         isStopped = true;

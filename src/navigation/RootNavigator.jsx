@@ -28,6 +28,13 @@ export default function RootNavigator() {
         }
     }
 
+    // A link that waited for the sign-in is restored as the only route, but the tabs belong beneath every screen.
+    function handleStateChange(state) {
+        if (status === "ready" && state.routes[0].name !== "Tabs") {
+            navigation.reset({ routes: [{ name: "Tabs" }, ...state.routes] });
+        }
+    }
+
     return (
         <NavigationContainer
             ref={navigation}
@@ -35,6 +42,7 @@ export default function RootNavigator() {
             linking={linking}
             documentTitle={{ formatter: () => t("common.appName") }}
             onReady={hideSplashScreen}
+            onStateChange={handleStateChange}
             onUnhandledAction={handleUnhandledAction}
         >
             {/* Sheets render at this provider, so it sits inside the container to let them navigate. */}

@@ -1,4 +1,5 @@
 import { createURL } from "expo-linking";
+import { Linking } from "react-native";
 
 import { ROUTES_BY_STATUS } from "./routes.js";
 import { TABS } from "./tabs.js";
@@ -13,6 +14,8 @@ function getPathsByName(routes) {
 export function createLinking(publicPagesUrl) {
     return {
         prefixes: [createURL("/"), publicPagesUrl],
+        // The default gives up after 150 ms, which a busy cold start can exceed.
+        getInitialURL: () => Linking.getInitialURL(),
         config: {
             initialRouteName: "Tabs",
             screens: {
