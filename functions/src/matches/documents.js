@@ -29,9 +29,9 @@ export function getChallengeReference(challengeId) {
 
 /** Reads documents in one round trip. A null reference, a missing document and a tombstone give null. */
 export async function readDocuments(transaction, references) {
-    const snapshots = await transaction.getAll(...references.filter(Boolean));
+    const snapshots = (await transaction.getAll(...references.filter(Boolean))).values();
     return references.map((reference) => {
-        const document = reference && parseSnapshot(snapshots.shift());
+        const document = reference && parseSnapshot(snapshots.next().value);
         return document && !document.deletedAt ? document : null;
     });
 }

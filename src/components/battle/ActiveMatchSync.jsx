@@ -5,12 +5,15 @@ import { useEffect } from "react";
 import { useIsOnline } from "../../context/connectivity.js";
 import { useScoreQueue } from "../../context/scoreQueue.js";
 import { useSession } from "../../context/session.js";
+import { CHALLENGE_LISTS_QUERY_KEY } from "../../data/challenges.js";
 import { getServerTime } from "../../data/core/serverTime.js";
 import { MATCH_HISTORY_QUERY_KEY, useExpireMatch, useServerMatch } from "../../data/matches.js";
 import { useHeartbeat } from "../../data/presence.js";
 import { useScoreQueueValue } from "../../data/scoring.js";
 
 const EXPIRY_CHECK_INTERVAL_MS = 3 * SECOND_MS;
+// The end of a match adds to the history, and may close a challenge.
+const AFFECTED_LIST_KEYS = [MATCH_HISTORY_QUERY_KEY, CHALLENGE_LISTS_QUERY_KEY];
 
 /** Asks the server to end the match as soon as its time has run out. */
 function useExpiryCheck(matchId, expiresAt) {
@@ -58,10 +61,10 @@ export default function ActiveMatchSync() {
     }, [queue, isOnline]);
 
     useEffect(() => {
-        const refreshHistory = () => {
-            queryClient.invalidateQueries({ queryKey: MATCH_HISTORY_QUERY_KEY });
+        const refreshLists = () => {
+            AFFECTED_LIST_KEYS.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
         };
-        return account.activeMatchId ? refreshHistory : undefined;
+        return account.activeMatchId ? refreshLists : undefined;
     }, [queryClient, account.activeMatchId]);
 
     // A heartbeat tells the guest that the score is current, so it pauses while operations cannot be sent.
