@@ -1,3 +1,4 @@
+import { getOpponentId } from "@spinward/domain";
 import { useTranslation } from "react-i18next";
 
 import EmptyState from "../../components/common/EmptyState.jsx";
@@ -7,7 +8,9 @@ import SkeletonRow from "../../components/common/SkeletonRow.jsx";
 import MatchRow from "../../components/entities/MatchRow.jsx";
 import PagedList from "../../components/layout/PagedList.jsx";
 import ScreenLayout from "../../components/layout/ScreenLayout.jsx";
+import { useSession } from "../../context/session.js";
 import { useMatchHistory } from "../../data/matches.js";
+import { useProfilePrefetch } from "../../data/profiles.js";
 import { spacing } from "../../theme/theme.js";
 
 function renderMatch({ item }) {
@@ -20,7 +23,9 @@ function renderMatch({ item }) {
 
 export default function MatchHistoryScreen({ navigation }) {
     const { t } = useTranslation();
+    const { userId } = useSession();
     const history = useMatchHistory();
+    useProfilePrefetch(history.rows.map((match) => getOpponentId(match, userId)));
     return (
         <ScreenLayout title={t("battle.history.title")} updatedAt={history.updatedAt}>
             <PagedList
