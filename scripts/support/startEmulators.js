@@ -42,7 +42,8 @@ async function createEnvironment() {
     return {
         TMPDIR: temporaryDirectory,
         // Unlike JAVA_TOOL_OPTIONS, this overrides the CLI's arguments, which log every request.
-        _JAVA_OPTIONS: "-Xmx1g -XX:+UseSerialGC -Dgoogle.cloud_firestore.debug_log_level=WARNING",
+        _JAVA_OPTIONS:
+            "-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1 -Dgoogle.cloud_firestore.debug_log_level=WARNING",
         METADATA_SERVER_DETECTION: "none",
         FUNCTIONS_DISCOVERY_TIMEOUT: "120",
         // Discovery over HTTP binds a random port from 8000 to 9000, which can be one of `ports`.
