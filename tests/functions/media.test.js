@@ -176,6 +176,20 @@ describe("triggers", () => {
         expect(await isImageServed(url)).toBe(false);
     });
 
+    test("deleting a post keeps an image that an open report shows", async () => {
+        const { player, url } = await createPlayerWithImage();
+        const postId = await createPost(player, { imageUrls: [url] });
+        await callAs(await createPlayer(), "submitReport", {
+            targetType: "post",
+            targetId: postId,
+            reason: "scam",
+        });
+
+        await writeWithTriggers(`posts/${postId}`, (post) => post.delete());
+
+        expect(await isImageServed(url)).toBe(true);
+    });
+
     test("removing a tournament's poster deletes it", async () => {
         const { url } = await createPlayerWithImage();
         const { path } = await getFirestore().collection("tournaments").add({ posterUrl: url });

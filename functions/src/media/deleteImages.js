@@ -1,5 +1,7 @@
+import { UNUSED_IMAGE_RETENTION_MS } from "@spinward/domain";
 import { getFirestore, Timestamp } from "firebase-admin/firestore";
 
+import { getReportsCollection } from "../moderation/references.js";
 import { getImageCollection, getImageReference } from "./imageRecords.js";
 
 const CLEANUP_BATCH_SIZE = 500;
@@ -14,13 +16,20 @@ async function isImageInUse(transaction, url) {
     return snapshots.some((snapshot) => !snapshot.empty);
 }
 
+async function isImageReported(transaction, url) {
+    const openReports = getReportsCollection()
+        .where("imageUrls", "array-contains", url)
+        .where("status", "==", "open");
+    return !(await transaction.get(openReports.select().limit(1))).empty;
+}
+
 // The record outlives the file, so a failed deletion is found and repeated.
 async function deleteImage(mediaStorage, record) {
     await mediaStorage.deleteFile(record.get("fileKey"));
     await record.ref.delete();
 }
 
-/** Deletes an image unless a post or a tournament shows it. An unknown URL is ignored. */
+/** Deletes an image unless a post, a tournament or an open report shows it. An unknown URL is ignored. */
 export async function deleteImageIfUnused(mediaStorage, url) {
     const unusedRecord = await getFirestore().runTransaction(async (transaction) => {
         const record = await transaction.get(getImageReference(url));
@@ -29,6 +38,13 @@ export async function deleteImageIfUnused(mediaStorage, url) {
         }
         if (await isImageInUse(transaction, url)) {
             transaction.update(record.ref, { usageCheckAt: null });
+            return null;
+        }
+        // The moderator must still see a photo that its author removed after the report.
+        if (await isImageReported(transaction, url)) {
+            transaction.update(record.ref, {
+                usageCheckAt: Timestamp.fromMillis(Date.now() + UNUSED_IMAGE_RETENTION_MS),
+            });
             return null;
         }
         transaction.update(record.ref, { status: "deleting", usageCheckAt: Timestamp.now() });
