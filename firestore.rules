@@ -229,7 +229,8 @@ service cloud.firestore {
 
       match /presence/{hostId} {
         allow read: if isSignedIn() && request.auth.uid in getMatch().playerIds;
-        allow create, update: if isActiveUser(hostId)
+        // A host who is suspended during a match can still finish it.
+        allow create, update: if isUser(hostId) && getAccount() != null
           && getMatch().hostId == hostId
           && getMatch().status == 'live'
           && hasExactFields(['heartbeatAt'])

@@ -8,6 +8,7 @@ const rules = setUpRules();
 const EVERYONE = ["signedOut", "other", "owner", "suspended", "deleted"];
 const SIGNED_IN = ["other", "owner", "suspended", "deleted"];
 const ANY_OWNER = ["owner", "suspended", "deleted"];
+const EXISTING_OWNER = ["owner", "suspended"];
 const ACTIVE_OWNER = ["owner"];
 const NO_ACCESS = { get: [], list: [], create: [], update: [], delete: [] };
 
@@ -162,7 +163,7 @@ const MATRIX = [
             data: { read: false },
             changes: { read: true },
         }),
-        { get: ANY_OWNER, list: ANY_OWNER, update: ["owner", "suspended"] },
+        { get: ANY_OWNER, list: ANY_OWNER, update: EXISTING_OWNER },
     ],
     [
         "users/blockedUsers",
@@ -195,7 +196,7 @@ const MATRIX = [
             buildChild(buildMatch(userId), `presence/${userId}`, {
                 data: { heartbeatAt: serverTimestamp() },
             }),
-        { get: ANY_OWNER, list: ANY_OWNER, create: ACTIVE_OWNER, update: ACTIVE_OWNER },
+        { get: ANY_OWNER, list: ANY_OWNER, create: EXISTING_OWNER, update: EXISTING_OWNER },
     ],
     ["tournaments", buildTournament, { get: ANY_OWNER, list: ANY_OWNER, update: ACTIVE_OWNER }],
     [
