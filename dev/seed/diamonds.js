@@ -2,7 +2,7 @@ import { DAY_MS, DIAMOND_PRICES, SECOND_MS } from "@spinward/domain";
 import { getFirestore } from "firebase-admin/firestore";
 
 import { appendLedgerEntry } from "../../functions/src/diamonds/ledger.js";
-import { readAccount } from "../../functions/src/diamonds/readAccount.js";
+import { readAccount } from "../../functions/src/core/readAccount.js";
 
 // The entries sum to 0, so the balance stays as players.js sets it.
 const HISTORY = [

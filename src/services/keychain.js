@@ -1,5 +1,7 @@
 import * as SecureStore from "expo-secure-store";
 
+import { createSerialQueue } from "./createSerialQueue.js";
+
 // Some iOS releases reject values above 2,048 bytes, and a code point takes at most 4.
 const CHUNK_PATTERN = /[^]{1,500}/gu;
 
@@ -56,13 +58,7 @@ async function deleteItem(key) {
  * strings of any length under any key. Operations run in call order.
  */
 export function createKeychain() {
-    let lastOperation = Promise.resolve();
-
-    function enqueueOperation(runOperation) {
-        lastOperation = lastOperation.then(runOperation, runOperation);
-        return lastOperation;
-    }
-
+    const enqueueOperation = createSerialQueue();
     return {
         getItem: (key) => enqueueOperation(() => readItem(key)),
         setItem: (key, value) => enqueueOperation(() => writeItem(key, value)),

@@ -2,17 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { httpsCallable } from "firebase/functions";
 
 import { convertToJpeg } from "./convertToJpeg.js";
-
-/** Returns a function that runs asynchronous tasks one after the other. */
-function createSerialQueue() {
-    let lastTask = Promise.resolve();
-    return function enqueueTask(runTask) {
-        const task = lastTask.then(runTask);
-        // The caller receives the rejection; the next task only waits for it.
-        lastTask = task.catch(() => {});
-        return task;
-    };
-}
+import { createSerialQueue } from "./createSerialQueue.js";
 
 /**
  * @typedef {object} MediaStore An error with a known cause has `details.reason`, like a function's refusal.

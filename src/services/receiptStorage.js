@@ -1,4 +1,6 @@
-let lastUpdate = Promise.resolve();
+import { createSerialQueue } from "./createSerialQueue.js";
+
+const enqueueUpdate = createSerialQueue();
 
 function getReceiptsKey(userId) {
     return `spinward-receipts-${userId}`;
@@ -11,17 +13,14 @@ export async function readStoredReceipts(keychain, userId) {
 
 /** Stores `transformReceipts(receipts)` and returns it. Updates run in turn, so none overwrites another. */
 export function updateStoredReceipts(keychain, userId, transformReceipts) {
-    async function runUpdate() {
+    return enqueueUpdate(async () => {
         const receipts = transformReceipts(await readStoredReceipts(keychain, userId));
         const key = getReceiptsKey(userId);
         await (receipts.length > 0
             ? keychain.setItem(key, JSON.stringify(receipts))
             : keychain.removeItem(key));
         return receipts;
-    }
-
-    lastUpdate = lastUpdate.then(runUpdate, runUpdate);
-    return lastUpdate;
+    });
 }
 
 export function clearStoredReceipts(keychain, userId) {

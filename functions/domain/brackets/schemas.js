@@ -4,6 +4,7 @@ import { HOUR_MS, MINUTE_MS } from "../common/durations.js";
 import { identifierSchema } from "../common/identifiers.js";
 import { createIntegerSchema } from "../common/numbers.js";
 import { createTextSchema } from "../common/text.js";
+import { createPublicTextSchema } from "../moderation/abusiveWords.js";
 
 export const BRACKET_LIMITS = {
     minPlayerCount: 4,
@@ -18,8 +19,8 @@ export const BRACKET_LIMITS = {
     editGrantMs: 4 * HOUR_MS,
 };
 
-const titleSchema = createTextSchema({ minLength: 1, maxLength: BRACKET_LIMITS.titleLength });
-const playerNameSchema = createTextSchema({ minLength: 1, maxLength: BRACKET_LIMITS.playerNameLength });
+const titleSchema = createPublicTextSchema({ minLength: 1, maxLength: BRACKET_LIMITS.titleLength });
+const playerNameSchema = createPublicTextSchema({ minLength: 1, maxLength: BRACKET_LIMITS.playerNameLength });
 const scoreSchema = createIntegerSchema({ min: 0, max: BRACKET_LIMITS.maxScore });
 
 // The password is passed on by voice or chat, so outer spaces and full-width characters do not change it.

@@ -5,7 +5,9 @@ import { getFirestore, Timestamp } from "firebase-admin/firestore";
 
 import { consumeRateLimit } from "../core/rateLimits.js";
 import { getAccountReference } from "../core/references.js";
-import { createRefusal } from "../core/refusals.js";
+import { createProfileRequiredRefusal } from "../core/refusals.js";
+import { assertOrganiser } from "../tournaments/assertions.js";
+import { getTournamentReference } from "../tournaments/references.js";
 import { derivePasswordHash } from "./passwordHash.js";
 import { getBracketReference, getPasswordReference } from "./references.js";
 
@@ -20,18 +22,6 @@ function deriveShareSlug(userId, data) {
         .slice(0, SHARE_SLUG_LENGTH);
 }
 
-async function assertOrganiser(transaction, tournamentId, userId) {
-    const tournament = parseSnapshot(
-        await transaction.get(getFirestore().doc(`tournaments/${tournamentId}`)),
-    );
-    if (tournament?.organiserId !== userId) {
-        throw createRefusal(
-            "bracket-organiser-only",
-            `The caller does not organise tournament "${tournamentId}".`,
-        );
-    }
-}
-
 export async function createBracket({ data, userId, now }) {
     const { title, password, playerNames, tournamentId } = data;
     await consumeRateLimit(userId, CREATION_LIMIT, now);
@@ -42,13 +32,16 @@ export async function createBracket({ data, userId, now }) {
         const bracketReference = getBracketReference(shareSlug);
         const [bracket, account] = await transaction.getAll(bracketReference, getAccountReference(userId));
         if (!account.exists) {
-            throw createRefusal("profile-required", "The caller's profile was deleted during the request.");
+            throw createProfileRequiredRefusal();
         }
         if (bracket.exists) {
             return;
         }
         if (tournamentId) {
-            await assertOrganiser(transaction, tournamentId, userId);
+            assertOrganiser(
+                parseSnapshot(await transaction.get(getTournamentReference(tournamentId))),
+                userId,
+            );
         }
         transaction.create(bracketReference, {
             ownerId: userId,

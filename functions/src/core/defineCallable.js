@@ -3,7 +3,7 @@ import { HttpsError, onCall } from "firebase-functions/https";
 import * as logger from "firebase-functions/logger";
 
 import { getAccountReference } from "./references.js";
-import { createRefusal } from "./refusals.js";
+import { createProfileRequiredRefusal, createRefusal } from "./refusals.js";
 import { REGION } from "./region.js";
 
 function parseRequestData(schema, requestData) {
@@ -31,7 +31,7 @@ async function authorizeCaller(access, auth) {
     }
     const account = parseSnapshot(await getAccountReference(auth.uid).get());
     if (!account) {
-        throw createRefusal("profile-required", "The caller has no active profile.");
+        throw createProfileRequiredRefusal();
     }
     if (access === "active" && account.suspendedAt) {
         throw createRefusal("account-suspended", "The caller's account is suspended.");

@@ -10,3 +10,8 @@ import { HttpsError } from "firebase-functions/https";
 export function createRefusal(reason, message, params = {}) {
     return new HttpsError("failed-precondition", message, { ...params, reason });
 }
+
+/** The refusal for a caller whose profile was never created, or was deleted before or during the request. */
+export function createProfileRequiredRefusal() {
+    return createRefusal("profile-required", "The caller has no active profile.");
+}

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { getFirestore } from "firebase-admin/firestore";
 
 import { appendLedgerEntry } from "./ledger.js";
-import { readAccount } from "./readAccount.js";
+import { readAccount } from "../core/readAccount.js";
 
 /** Credits an operator's grant: a `purchase` entry without a store transaction. Returns the new balance. */
 export function grantDiamonds({ userId, diamondCount, now }) {

@@ -2,7 +2,7 @@ import { getFirestore } from "firebase-admin/firestore";
 
 import { createRefusal } from "../core/refusals.js";
 import { getLedgerCollection } from "./ledger.js";
-import { readAccount } from "./readAccount.js";
+import { readAccount } from "../core/readAccount.js";
 import { refundDiamonds } from "./refundDiamonds.js";
 import { spendDiamonds } from "./spendDiamonds.js";
 

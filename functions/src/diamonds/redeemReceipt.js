@@ -6,7 +6,7 @@ import { getFirestore, Timestamp } from "firebase-admin/firestore";
 import { consumeRateLimit } from "../core/rateLimits.js";
 import { createRefusal } from "../core/refusals.js";
 import { appendLedgerEntry } from "./ledger.js";
-import { readAccount } from "./readAccount.js";
+import { readAccount } from "../core/readAccount.js";
 import { consumePurchase, getPurchaseReference } from "./storePurchases.js";
 
 const STORE_LOOKUP_LIMIT = { name: "storeLookup", maxCount: 40, windowMs: 10 * MINUTE_MS };

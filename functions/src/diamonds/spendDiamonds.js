@@ -3,7 +3,7 @@ import { getFirestore } from "firebase-admin/firestore";
 
 import { createRefusal } from "../core/refusals.js";
 import { appendLedgerEntry, getLedgerCollection } from "./ledger.js";
-import { readAccount } from "./readAccount.js";
+import { readAccount } from "../core/readAccount.js";
 
 /** A refunded charge stays in the ledger, so a retry of its request takes the next attempt number. */
 async function readCurrentCharge(transaction, requestKey, attemptNumber = 1) {

@@ -2,7 +2,7 @@ import { COIN_CLAIM_AMOUNT, getNextCoinClaimTime, HOUR_MS, MINUTE_MS, parseSnaps
 import { getFirestore, Timestamp } from "firebase-admin/firestore";
 
 import { getAccountReference, getProfileReference } from "../core/references.js";
-import { createRefusal } from "../core/refusals.js";
+import { createProfileRequiredRefusal, createRefusal } from "../core/refusals.js";
 
 const RETRY_WINDOW_MS = MINUTE_MS;
 
@@ -15,7 +15,7 @@ export async function claimStarCoins({ userId, now }) {
             parseSnapshot,
         );
         if (!account) {
-            throw createRefusal("profile-required", "The caller has no active profile.");
+            throw createProfileRequiredRefusal();
         }
         const { lastCoinClaimAt } = account;
         if (profile.starCoins === COIN_CLAIM_AMOUNT && now - lastCoinClaimAt < RETRY_WINDOW_MS) {

@@ -3,7 +3,7 @@ import { getFirestore } from "firebase-admin/firestore";
 import { resolveCode } from "../core/codes.js";
 import { recountSocialScore } from "../core/recountSocialScore.js";
 import { getAccountReference } from "../core/references.js";
-import { createRefusal } from "../core/refusals.js";
+import { createProfileRequiredRefusal, createRefusal } from "../core/refusals.js";
 
 /** Sets the caller's `invitedBy` once, and recounts the inviter's social score. The same code can be retried. */
 export async function redeemInviteCode({ data, userId, now }) {
@@ -18,7 +18,7 @@ export async function redeemInviteCode({ data, userId, now }) {
             getAccountReference(inviterId),
         );
         if (!account.exists) {
-            throw createRefusal("profile-required", "The caller has no active profile.");
+            throw createProfileRequiredRefusal();
         }
         if (!inviterAccount.exists) {
             throw createRefusal("code-unknown", "The owner of the code has no active profile.");

@@ -3,7 +3,7 @@ import { getFirestore } from "firebase-admin/firestore";
 
 import { resolveCode } from "../core/codes.js";
 import { getAccountReference } from "../core/references.js";
-import { createRefusal } from "../core/refusals.js";
+import { createProfileRequiredRefusal, createRefusal } from "../core/refusals.js";
 import { createBatchQueue } from "./createBatchQueue.js";
 import { buildEntry, readTournament, writeMembership } from "./entries.js";
 import { getEntryReference } from "./references.js";
@@ -11,7 +11,7 @@ import { getEntryReference } from "./references.js";
 /** Returns the `outcome` of one user's join, or its `refusal`. `account` and `entry` are snapshots. */
 function decideJoin({ tournament, entrantCount, account, entry }) {
     if (!account.exists) {
-        return { refusal: createRefusal("profile-required", "The caller has no active profile.") };
+        return { refusal: createProfileRequiredRefusal() };
     }
     if (entry.get("status") === "active") {
         return { outcome: "alreadyJoined" };

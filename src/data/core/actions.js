@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "@spinward/domain";
+import { getWriteRestriction } from "@spinward/domain";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 
 import { useServices } from "../../context/services.js";
@@ -9,15 +9,10 @@ import { getServerTime } from "./serverTime.js";
 
 /** Security rules give no reason for a denial, so the account's state supplies one where it can. */
 function explainDenial(error, account) {
-    if (error.reason !== "permission-denied" || !account) {
-        return error;
-    }
-    if (account.suspendedAt) {
-        return new RequestError("account-suspended", {}, error);
-    }
-    const blockedMs = (account.writeBlockedUntil ?? 0) - getServerTime();
-    return blockedMs > 0
-        ? new RequestError("rate-limited", { minutes: Math.ceil(blockedMs / MINUTE_MS) }, error)
+    const restriction =
+        error.reason === "permission-denied" && account && getWriteRestriction(account, getServerTime());
+    return restriction
+        ? new RequestError(restriction.reason, { minutes: restriction.minutes }, error)
         : error;
 }
 

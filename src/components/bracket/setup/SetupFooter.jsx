@@ -1,5 +1,5 @@
 import { bracketPlayersFormSchema } from "@spinward/domain";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { translateError } from "../../../locales/translateError.js";
@@ -13,7 +13,10 @@ import PillButton from "../../common/PillButton.jsx";
 export default function SetupFooter({ label, playerNames, request, onSubmit }) {
     const { t } = useTranslation();
     const [hasSubmitted, setHasSubmitted] = useState(false);
-    const issue = bracketPlayersFormSchema.safeParse({ playerNames }).error?.issues[0];
+    const issue = useMemo(
+        () => bracketPlayersFormSchema.safeParse({ playerNames }).error?.issues[0],
+        [playerNames],
+    );
 
     function getErrorMessage() {
         // Every list starts too short, so that alone is no error until the first attempt.
