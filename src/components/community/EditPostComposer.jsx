@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useSession } from "../../context/session.js";
+import { omitUnconfirmedData } from "../../data/core/liveQueries.js";
 import { usePost } from "../../data/posts.js";
 import RemovedState from "../common/RemovedState.jsx";
 import QueryBoundary from "../layout/QueryBoundary.jsx";
@@ -11,7 +12,7 @@ import EditPostForm from "./EditPostForm.jsx";
 export default function EditPostComposer({ postId }) {
     const { t } = useTranslation();
     const { userId } = useSession();
-    const postQuery = usePost(postId);
+    const postQuery = omitUnconfirmedData(usePost(postId));
     if (postQuery.data?.authorId === userId) {
         return <EditPostForm post={postQuery.data} />;
     }

@@ -85,3 +85,10 @@ export function useLiveRows({ buildQuery, ...options }) {
         parse: (snapshot) => snapshot.docs.map(parseSnapshot),
     });
 }
+
+/** Hides a live query's cached data until the server has answered or failed, so a form never starts from it. */
+export function omitUnconfirmedData(liveQuery) {
+    return liveQuery.isLive || liveQuery.error
+        ? liveQuery
+        : { ...liveQuery, data: undefined, isPending: true };
+}

@@ -8,6 +8,7 @@ import { getUserStorageKey } from "../../services/userStorage.js";
 
 const CACHE_LIFETIME_MS = 7 * DAY_MS;
 const STALE_TIME_MS = 15 * SECOND_MS;
+const SERIALIZATION_DELAY_MS = 200;
 // Android reads at most 2 MB from one AsyncStorage entry, and a Chinese character takes 3 bytes.
 const MAX_PERSISTED_LENGTH = 600000;
 
@@ -31,8 +32,15 @@ function compactQuery(query) {
     return { ...query, state };
 }
 
+/** AsyncStorage is unencrypted, and a tournament's document holds the code that admits to it. */
+function omitInviteCode(key, value) {
+    return key === "inviteCode" ? undefined : value;
+}
+
 /** Serialises the most recently updated queries that fit into one AsyncStorage entry. */
-function serializeCache(cache) {
+async function serializeCache(cache) {
+    // A cache update calls this before its screen has rendered, which must not wait for it.
+    await new Promise((resolve) => setTimeout(resolve, SERIALIZATION_DELAY_MS));
     const candidates = cache.clientState.queries
         .map(compactQuery)
         .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
@@ -45,7 +53,7 @@ function serializeCache(cache) {
             queries.push(query);
         }
     }
-    return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
+    return JSON.stringify({ ...cache, clientState: { mutations: [], queries } }, omitInviteCode);
 }
 
 /**

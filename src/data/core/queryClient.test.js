@@ -69,3 +69,13 @@ test("a query too large for one storage entry does not displace the others", asy
 
     expect(restoredClient.getQueriesData({})).toEqual([[["board"], "public"]]);
 });
+
+test("a tournament is restored without its invite code", async () => {
+    const queryClient = await startClient("user");
+    await cacheQuery(queryClient, "tournament", { name: "Cup", inviteCode: "K7MX4PD" }, { persist: true });
+    await waitUntilStored("user", "Cup");
+
+    const restoredClient = await startClient("user");
+
+    expect(restoredClient.getQueryData(["tournament"])).toEqual({ name: "Cup" });
+});

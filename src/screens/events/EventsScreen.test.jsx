@@ -5,26 +5,23 @@ import { createPlayer } from "../../../dev/seed/createPlayer.js";
 import { createTournament } from "../../../dev/seed/createTournament.js";
 import { readDocument, updateDocument } from "../../../tests/support/documents.js";
 import { renderApp } from "../../../tests/support/phone/renderApp.jsx";
-
-async function pressButton(name) {
-    fireEvent.press((await screen.findAllByRole("button", { name })).at(-1));
-}
+import { pressControl } from "../../../tests/support/phone/userActions.js";
 
 async function renderOwnTournament(fields) {
     const player = await createPlayer();
     const { tournamentId } = await createTournament({ organiserId: player.userId, ...fields });
     await renderApp({ player, path: "/events" });
-    await pressButton(/^Club Cup/);
+    await pressControl(/^Club Cup/);
     return `tournaments/${tournamentId}`;
 }
 
 test("the organiser's edit of a published tournament is saved", async () => {
     const path = await renderOwnTournament();
-    await pressButton("More actions");
-    await pressButton("Edit tournament");
+    await pressControl("More actions");
+    await pressControl("Edit tournament");
 
     fireEvent.changeText(await screen.findByLabelText("Prizes"), " A trophy ");
-    await pressButton("Save");
+    await pressControl("Save");
 
     await screen.findByText("Changes saved");
     expect((await readDocument(path)).prizes).toBe("A trophy");
@@ -32,11 +29,11 @@ test("the organiser's edit of a published tournament is saved", async () => {
 
 test("the organiser finishes a tournament after a confirmation", async () => {
     const path = await renderOwnTournament();
-    await pressButton("More actions");
+    await pressControl("More actions");
 
-    await pressButton("Finish tournament");
+    await pressControl("Finish tournament");
     await screen.findByText("Finish this tournament?");
-    await pressButton("Finish tournament");
+    await pressControl("Finish tournament");
 
     await screen.findByText("Tournament finished");
     expect((await readDocument(path)).status).toBe("finished");
@@ -49,11 +46,11 @@ test("an entrant who leaves returns to an Events tab without the tournament", as
         entries: [{ userId: player.userId }],
     });
     await renderApp({ player, path: `/events/${tournamentId}` });
-    await pressButton("More actions");
+    await pressControl("More actions");
 
-    await pressButton("Leave tournament");
+    await pressControl("Leave tournament");
     await screen.findByText("Leave this tournament?");
-    await pressButton("Leave tournament");
+    await pressControl("Leave tournament");
 
     expect(await screen.findByText("No tournaments yet")).toBeOnTheScreen();
 });
@@ -62,7 +59,7 @@ test("a draft is saved without any diamonds and appears in the list", async () =
     await renderApp({ player: await createPlayer(), path: "/tournament-editor" });
 
     fireEvent.changeText(await screen.findByLabelText("Name"), "Spring Open");
-    await pressButton("Save draft");
+    await pressControl("Save draft");
 
     expect(await screen.findByRole("button", { name: /^Spring Open, Draft/ })).toBeOnTheScreen();
 });
@@ -70,8 +67,8 @@ test("a draft is saved without any diamonds and appears in the list", async () =
 test("a draft is deleted after a confirmation", async () => {
     const path = await renderOwnTournament({ status: "draft" });
 
-    await pressButton("Delete draft");
-    await pressButton("Delete");
+    await pressControl("Delete draft");
+    await pressControl("Delete");
 
     expect(await screen.findByText("No tournaments yet")).toBeOnTheScreen();
     expect(await readDocument(path)).toBeUndefined();
@@ -95,7 +92,7 @@ test("the scanner explains a foreign QR code, then joins with a tournament's", a
     const { inviteCode } = await createTournament({ organiserId: "other", startTokens: 50 });
     const scanner = createFakeScanner();
     await renderApp({ player: await createPlayer(), path: "/tournament", services: { scanner } });
-    await pressButton("Scan a QR code");
+    await pressControl("Scan a QR code");
     await waitFor(() => {
         scanner.emitScan("https://example.com/menu");
         screen.getByText(/isn't a Spinward tournament code/);

@@ -28,7 +28,8 @@ export default function TournamentDetailScreen({ navigation, route }) {
     const bracketsQuery = useBracketList(tournamentId);
     const tournament = tournamentQuery.data;
     const ownEntry = standingsQuery.rows.find((entry) => entry.userId === userId);
-    const isOpen = tournament?.status === "open";
+    // The offline cache holds no invite code.
+    const canInvite = tournament?.status === "open" && Boolean(tournament.inviteCode);
     const isFinished = tournament?.status === "finished";
     const handleInvite = () => navigation.setParams({ showsInvite: true });
 
@@ -45,7 +46,7 @@ export default function TournamentDetailScreen({ navigation, route }) {
             updatedAt={standingsQuery.updatedAt}
             actions={
                 <>
-                    {isOpen && (
+                    {canInvite && (
                         <RoundIconButton
                             icon="share-variant-outline"
                             label={t("events.invite.title")}
@@ -89,7 +90,7 @@ export default function TournamentDetailScreen({ navigation, route }) {
                     />
                 )}
             </QueryBoundary>
-            {isOpen && (
+            {canInvite && (
                 <TournamentInviteSheet
                     tournament={tournament}
                     visible={showsInvite}
