@@ -7,6 +7,7 @@ import { readDocument } from "../../../tests/support/documents.js";
 import { setNetworkConnected } from "../../../tests/support/phone/deviceEvents.js";
 import { secureStoreItems } from "../../../tests/support/phone/fakeSecureStore.js";
 import { renderApp } from "../../../tests/support/phone/renderApp.jsx";
+import { pressControl, submitLogin, typeText } from "../../../tests/support/phone/userActions.js";
 import { REQUEST_TIMEOUT_MS } from "../../data/core/requestErrors.js";
 import { getUserStorageKey } from "../../services/userStorage.js";
 
@@ -18,20 +19,6 @@ afterEach(() => {
     Object.assign(globalThis, { fetch: originalFetch, setTimeout: originalSetTimeout });
     delete globalThis.fakeSignIn;
 });
-
-async function pressControl(name, role = "button") {
-    fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-}
-
-async function typeText(label, text) {
-    fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-async function submitLogin({ email, password }) {
-    await typeText("Email", email);
-    await typeText("Password", password);
-    await pressControl("Sign in");
-}
 
 /**
  * Submits a form while the requests to `endpoint` are held, and fires the app's request timeout.

@@ -7,6 +7,7 @@ import { createPlayer } from "../../../dev/seed/createPlayer.js";
 import { readCollection, updateDocument } from "../../../tests/support/documents.js";
 import { setNetworkConnected } from "../../../tests/support/phone/deviceEvents.js";
 import { renderApp } from "../../../tests/support/phone/renderApp.jsx";
+import { pressControl } from "../../../tests/support/phone/userActions.js";
 
 // The presets share one project, so a test lists only its own player's challenges, outside Taipei.
 const CITY = "TW-LIE";
@@ -16,10 +17,6 @@ let player;
 beforeEach(async () => {
     player = await createPlayer({ homeCity: CITY });
 });
-
-async function pressButton(name) {
-    fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function openRivalChallenge(comments = []) {
     const rival = await createPlayer({ nickname: "Ren" });
@@ -65,7 +62,7 @@ test("a note of 199 characters and an emoji is posted whole", async () => {
     fireEvent.changeText(await screen.findByLabelText("Venue"), "Harbour");
     fireEvent.changeText(screen.getByLabelText("Note (optional)"), note);
     expect(screen.getByText("200/200")).toBeOnTheScreen();
-    await pressButton("Post challenge");
+    await pressControl("Post challenge");
 
     expect(await screen.findByRole("button", { name: new RegExp(note) })).toBeOnTheScreen();
 });
@@ -74,7 +71,7 @@ test("an abusive comment is refused and stays in the field", async () => {
     const { commentInput } = await openRivalChallenge();
 
     fireEvent.changeText(commentInput, "你這個白痴");
-    await pressButton("Send comment");
+    await pressControl("Send comment");
 
     expect(await screen.findByText("Keep it friendly: remove the abusive words.")).toBeOnTheScreen();
     expect(commentInput).toHaveDisplayValue("你這個白痴");
@@ -85,10 +82,10 @@ test("a comment sent offline fails at once, and a retry stores it once", async (
     fireEvent.changeText(commentInput, "On my way");
 
     setNetworkConnected(false);
-    await pressButton("Send comment");
+    await pressControl("Send comment");
     await screen.findByText(/You're offline/);
     setNetworkConnected(true);
-    await pressButton("Send comment");
+    await pressControl("Send comment");
 
     await waitFor(() => expect(commentInput).toHaveDisplayValue(""));
     expect(await readCollection(`challenges/${challengeId}/comments`)).toMatchObject([{ text: "On my way" }]);
@@ -108,9 +105,9 @@ test("a write block is explained with its remaining minutes", async () => {
 test("blocking the author hides the challenge and its comments", async () => {
     await openRivalChallenge([{ text: "Bring a stadium" }]);
 
-    await pressButton("Report or block Ren");
-    await pressButton("Block Ren");
-    await pressButton("Block");
+    await pressControl("Report or block Ren");
+    await pressControl("Block Ren");
+    await pressControl("Block");
 
     expect(await screen.findByRole("button", { name: "Unblock" })).toBeOnTheScreen();
     expect(screen.queryByText("Bring a stadium")).not.toBeOnTheScreen();

@@ -11,29 +11,26 @@ import {
 import { createPlayer } from "../../../dev/seed/createPlayer.js";
 import { readCollection, readDocument, updateDocument } from "../../../tests/support/documents.js";
 import { renderApp } from "../../../tests/support/phone/renderApp.jsx";
+import { pressControl } from "../../../tests/support/phone/userActions.js";
 
 const RESULTS = playBracket(createPlayerNames(4));
-
-async function pressControl(role, name) {
-    fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-}
 
 async function openBracket({ ownerId, player, results }) {
     const shareSlug = await createBracketWithResults({ ownerId, results });
     await renderApp({ player, path: `/bracket/${shareSlug}` });
-    await pressControl("radio", /^Ready/);
+    await pressControl(/^Ready/, "radio");
     return shareSlug;
 }
 
 async function chooseFirstMatchScores(aScore, bScore) {
-    await pressControl("button", /^W1-1:/);
-    await pressControl("radio", `Player 1 scored ${aScore}`);
-    await pressControl("radio", `Player 4 scored ${bScore}`);
+    await pressControl(/^W1-1:/);
+    await pressControl(`Player 1 scored ${aScore}`, "radio");
+    await pressControl(`Player 4 scored ${bScore}`, "radio");
 }
 
 async function submitPassword(password) {
     fireEvent.changeText(await screen.findByLabelText("Co-edit password"), password);
-    await pressControl("button", "Unlock");
+    await pressControl("Unlock");
 }
 
 async function expectSavedResults(shareSlug, expectedResults) {
@@ -59,21 +56,21 @@ test("another editor's result is shown before it can be replaced, and the typed 
     await appendResults(shareSlug, [buildResult(RESULTS[0], "b")], { authorId: "other" });
 
     expect(await screen.findByText("It now reads: Player 1 2–4 Player 4.")).toBeOnTheScreen();
-    await pressControl("button", "Continue with mine");
-    await pressControl("button", "Save result");
+    await pressControl("Continue with mine");
+    await pressControl("Save result");
     await expectSavedResults(shareSlug, [{ winner: "b" }, { aScore: 4, bScore: 1, winner: "a" }]);
 });
 
 test("a score typed under an expired grant is saved after unlocking again", async () => {
     const [owner, player] = await Promise.all([createPlayer(), createPlayer()]);
     const shareSlug = await openBracket({ ownerId: owner.userId, player });
-    await pressControl("button", "Unlock editing");
+    await pressControl("Unlock editing");
     await submitPassword(TEST_BRACKET_PASSWORD);
     await waitFor(() => expect(screen.queryByLabelText("Co-edit password")).not.toBeOnTheScreen());
     await chooseFirstMatchScores(4, 2);
     await updateDocument(`bracketEditGrants/${shareSlug}_${player.userId}`, { expiresAt: new Date(0) });
 
-    await pressControl("button", "Save result");
+    await pressControl("Save result");
     await submitPassword("wrong");
     expect(await screen.findByText("Wrong password. Tries left: 4.")).toBeOnTheScreen();
     await submitPassword(TEST_BRACKET_PASSWORD);
@@ -85,8 +82,8 @@ test("a signed-out viewer shares the placements as text", async () => {
     const shareSpy = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
     const shareSlug = await openBracket({ ownerId: (await createPlayer()).userId, results: RESULTS });
 
-    await pressControl("button", "See placements");
-    await pressControl("button", "Share placements");
+    await pressControl("See placements");
+    await pressControl("Share placements");
 
     expect(shareSpy.mock.calls[0][0].message.split("\n")).toEqual([
         "Saturday Club Cup",
@@ -108,7 +105,7 @@ test("3 or 257 names get an error, and the list is kept", async () => {
     ]) {
         const pastedText = createPlayerNames(playerCount).join("\n");
         fireEvent.changeText(namesField, pastedText);
-        await pressControl("button", "Create bracket");
+        await pressControl("Create bracket");
 
         expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
         expect(namesField).toHaveDisplayValue(pastedText, { normalizer: (text) => text });
@@ -118,18 +115,18 @@ test("3 or 257 names get an error, and the list is kept", async () => {
 test("the grid shows placeholders, and follows the owner's rename of a player", async () => {
     const player = await createPlayer();
     await openBracket({ ownerId: player.userId, player, results: RESULTS.slice(0, 1) });
-    await pressControl("radio", "Winners");
+    await pressControl("Winners", "radio");
     fireEvent(screen.getByTestId("bracket-grid"), "layout", {
         nativeEvent: { layout: { width: 390, height: 600 } },
     });
 
-    await pressControl("button", "More actions");
-    await pressControl("button", "Edit players");
-    await pressControl("button", "Seed 1: Player 1");
+    await pressControl("More actions");
+    await pressControl("Edit players");
+    await pressControl("Seed 1: Player 1");
     fireEvent.changeText(await screen.findByLabelText("Name"), "Mei");
-    await pressControl("button", "Done");
+    await pressControl("Done");
     await screen.findByRole("button", { name: "Seed 1: Mei" });
-    await pressControl("button", "Save players");
+    await pressControl("Save players");
 
     expect(await screen.findByRole("button", { name: "W2-1: Mei vs Winner of W1-2" })).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "W1-1: Mei 4–0 Player 4" })).toBeOnTheScreen();
@@ -143,16 +140,16 @@ test("the owner renames the bracket, changes its password and deletes it", async
         ["Rename bracket", "Title"],
         ["Change password", "New co-edit password"],
     ]) {
-        await pressControl("button", "More actions");
-        await pressControl("button", action);
+        await pressControl("More actions");
+        await pressControl(action);
         fireEvent.changeText(await screen.findByLabelText(field), "Sunday");
-        await pressControl("button", "Save");
+        await pressControl("Save");
         await waitFor(() => expect(screen.queryByLabelText(field)).not.toBeOnTheScreen());
     }
     expect(await readDocument(bracketPath)).toMatchObject({ title: "Sunday", passwordVersion: 2 });
-    await pressControl("button", "More actions");
-    await pressControl("button", "Delete bracket");
-    await pressControl("button", "Delete");
+    await pressControl("More actions");
+    await pressControl("Delete bracket");
+    await pressControl("Delete");
 
     expect(await screen.findByRole("tab", { name: "Events" })).toBeOnTheScreen();
     expect(await readDocument(bracketPath)).toBeUndefined();
@@ -179,7 +176,7 @@ test("a tournament's active entrants are imported in the order of its standings"
     );
     await renderApp({ player: organiser, path: `/bracket-setup?tournamentId=${tournament.id}` });
 
-    await pressControl("button", "Import entrants");
+    await pressControl("Import entrants");
 
     expect(await screen.findByRole("button", { name: "Seed 1: Kai" })).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Seed 2: Mei" })).toBeOnTheScreen();

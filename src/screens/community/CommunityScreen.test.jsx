@@ -1,15 +1,12 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { getFirestore } from "firebase-admin/firestore";
 import { Platform } from "react-native";
 
 import { createPlayer } from "../../../dev/seed/createPlayer.js";
 import { pressAndroidBack, setNetworkConnected } from "../../../tests/support/phone/deviceEvents.js";
 import { renderApp } from "../../../tests/support/phone/renderApp.jsx";
+import { pressControl } from "../../../tests/support/phone/userActions.js";
 import { createPost } from "../../../tests/support/posts.js";
-
-async function pressControl(role, name) {
-    fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 // Other tests write to the same feed, so each title contains its author's unique nickname.
 async function createAuthorWithPost(fields) {
@@ -28,7 +25,7 @@ test("the feed omits hidden posts and the posts of blocked players", async () =>
         .set({ createdAt: new Date() });
     await renderApp({ player: reader, path: "/community" });
 
-    await pressControl("radio", "New products");
+    await pressControl("New products", "radio");
 
     await screen.findByText(visible.author.nickname);
     expect(screen.queryByText(hidden.title)).toBeNull();
@@ -41,19 +38,19 @@ test("a listed post opens without a connection", async () => {
     await screen.findByText(title);
 
     setNetworkConnected(false);
-    await pressControl("button", new RegExp(title));
+    await pressControl(new RegExp(title));
 
     expect(await screen.findByRole("heading", { name: title })).toBeOnTheScreen();
 });
 
 test("a new post starts in the feed's city and category", async () => {
     await renderApp({ player: await createPlayer(), path: "/community" });
-    await pressControl("button", "City: All cities");
-    await pressControl("radio", "Hualien");
+    await pressControl("City: All cities");
+    await pressControl("Hualien", "radio");
     await screen.findByText("Nothing posted yet");
-    await pressControl("radio", "Mods");
+    await pressControl("Mods", "radio");
 
-    await pressControl("button", "New post");
+    await pressControl("New post");
 
     await screen.findByLabelText("Title");
     expect(screen.getByRole("radio", { name: "Mods" })).toBeChecked();
@@ -64,11 +61,11 @@ test("closing the photo viewer, by the back button on Android, keeps the post op
     const imageUrls = ["https://media.example.com/u/a.jpg", "https://media.example.com/u/b.jpg"];
     const { author, title, postId } = await createAuthorWithPost({ imageUrls, hidden: true });
     await renderApp({ player: author, path: `/post/${postId}` });
-    await pressControl("button", "Photo 1 of 2");
-    await pressControl("button", "Next photo");
+    await pressControl("Photo 1 of 2");
+    await pressControl("Next photo");
     await screen.findByText("2 / 2");
 
-    await Platform.select({ android: pressAndroidBack, ios: () => pressControl("button", "Close") })();
+    await Platform.select({ android: pressAndroidBack, ios: () => pressControl("Close") })();
 
     expect(await screen.findByRole("heading", { name: title })).toBeOnTheScreen();
     expect(screen.queryByText("2 / 2")).toBeNull();

@@ -2,10 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { createPlayer } from "../../../dev/seed/createPlayer.js";
 import { readDocument } from "../../../tests/support/documents.js";
 import { renderApp } from "../../../tests/support/phone/renderApp.jsx";
-
-async function pressControl(name, role = "button") {
-    fireEvent.press(await screen.findByRole(role, { name }));
-}
+import { pressControl } from "../../../tests/support/phone/userActions.js";
 
 test("a new nickname is saved and shown on return", async () => {
     const player = await createPlayer();
