@@ -5,6 +5,8 @@ import { useMemo } from "react";
 import { useSession } from "../context/session.js";
 import { usePagedQuery, useServerQuery } from "./core/serverQueries.js";
 
+export const LEADERBOARD_QUERY_KEY = ["leaderboard"];
+
 const LEADERBOARD_STALE_TIME_MS = MINUTE_MS;
 // Five pages of 20 are the top 100.
 const MAX_PAGE_COUNT = 5;
@@ -14,7 +16,7 @@ export function useLeaderboard(boardName) {
     const { field, direction } = LEADERBOARDS[boardName];
     // A tombstone has none of the ranked fields, so the order leaves deleted players out.
     const { rows: profiles, ...queryState } = usePagedQuery({
-        queryKey: ["leaderboard", boardName],
+        queryKey: [...LEADERBOARD_QUERY_KEY, boardName],
         buildQuery: (firestore) => collection(firestore, "users"),
         orderField: field,
         direction,

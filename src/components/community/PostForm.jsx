@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { colors } from "../../theme/theme.js";
-import AppText from "../common/AppText.jsx";
 import CityField from "../common/CityField.jsx";
 import FormTextField from "../common/FormTextField.jsx";
 import PillButton from "../common/PillButton.jsx";
+import StatusText from "../common/StatusText.jsx";
 import ScreenLayout from "../layout/ScreenLayout.jsx";
 import PhotoAttachments from "../media/PhotoAttachments.jsx";
 import CategoryField from "./CategoryField.jsx";
@@ -35,19 +35,14 @@ export default function PostForm({ form, uploads, title, submitLabel, onSubmit, 
     const footer = (
         <>
             {!uploads.isComplete && (
-                <AppText
-                    variant="caption"
-                    align="center"
-                    aria-live="polite"
-                    color={hasFailedUpload ? colors.error : undefined}
-                >
+                <StatusText color={hasFailedUpload ? colors.error : undefined}>
                     {hasFailedUpload
                         ? t("community.composer.fixUploads")
                         : t("community.composer.waitForUploads", {
                               number: uploads.imageUrls.length,
                               total: uploads.photos.length,
                           })}
-                </AppText>
+                </StatusText>
             )}
             <PillButton
                 label={submitLabel}

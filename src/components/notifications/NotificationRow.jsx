@@ -19,30 +19,40 @@ export default function NotificationRow({ notification, now, onPress }) {
     const time = formatRelativeTime(createdAt, now);
 
     return (
-        <SurfaceCard
-            label={[!read && t("notifications.unread"), message, time].filter(Boolean).join(", ")}
-            tint={read ? undefined : colors.primary}
-            onPress={onPress}
-            style={styles.card}
-        >
-            {actorId ? (
-                <PlayerAvatar userId={actorId} opensProfile={false} />
-            ) : (
-                <View style={styles.emblem}>
-                    <AppIcon name="shield-check-outline" size={22} color={colors.onTertiaryContainer} />
+        <View>
+            <SurfaceCard
+                label={[!read && t("notifications.unread"), message, time].filter(Boolean).join(", ")}
+                tint={read ? undefined : colors.primary}
+                onPress={onPress}
+                style={styles.card}
+            >
+                {actorId ? (
+                    <View style={styles.avatarSpace} />
+                ) : (
+                    <View style={styles.emblem}>
+                        <AppIcon name="shield-check-outline" size={22} color={colors.onTertiaryContainer} />
+                    </View>
+                )}
+                <View style={styles.text}>
+                    <AppText variant={read ? "body" : "bodyStrong"}>{message}</AppText>
+                    <AppText variant="caption">{time}</AppText>
+                </View>
+                {!read && <View style={styles.unreadDot} />}
+            </SurfaceCard>
+            {actorId && (
+                <View style={styles.avatar}>
+                    <PlayerAvatar userId={actorId} />
                 </View>
             )}
-            <View style={styles.text}>
-                <AppText variant={read ? "body" : "bodyStrong"}>{message}</AppText>
-                <AppText variant="caption">{time}</AppText>
-            </View>
-            {!read && <View style={styles.unreadDot} />}
-        </SurfaceCard>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
     card: { flexDirection: "row", alignItems: "center", paddingVertical: spacing.md },
+    avatarSpace: { width: sizes.touchTarget, height: sizes.touchTarget },
+    // The avatar is a control of its own, so it lies over the card instead of inside it.
+    avatar: { position: "absolute", top: "50%", left: spacing.lg, marginTop: -sizes.touchTarget / 2 },
     emblem: {
         alignItems: "center",
         justifyContent: "center",

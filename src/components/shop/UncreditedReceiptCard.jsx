@@ -41,7 +41,7 @@ export default function UncreditedReceiptCard({ receipt }) {
 
     return (
         <SurfaceCard tint={color} style={styles.card}>
-            <View role="status" aria-live="polite" style={styles.row}>
+            <View role="status" aria-live="polite" collapsable={false} style={styles.row}>
                 <AppIcon name={icon} color={color} />
                 <AppText variant="bodyStrong" style={styles.title}>
                     {t(`shop.receipt.${state}.title`)}

@@ -5,9 +5,9 @@ import { StyleSheet, View } from "react-native";
 
 import { translateError } from "../../../locales/translateError.js";
 import { colors, spacing } from "../../../theme/theme.js";
-import AppText from "../../common/AppText.jsx";
 import FieldError from "../../common/FieldError.jsx";
 import PillButton from "../../common/PillButton.jsx";
+import StatusText from "../../common/StatusText.jsx";
 import { MATCH_SIDES } from "../matchText.js";
 import ScorePicker from "./ScorePicker.jsx";
 
@@ -43,16 +43,11 @@ export default function ResultForm({ match, conflict, error, pending, onSubmit, 
                     {shownError ? (
                         <FieldError message={translateError(shownError)} style={styles.error} />
                     ) : (
-                        <AppText
-                            aria-live="polite"
-                            variant="caption"
-                            align="center"
-                            color={outcome && colors.primary}
-                        >
+                        <StatusText color={outcome && colors.primary}>
                             {outcome
                                 ? t("bracket.result.wins", { name: match[`${outcome.winner}Name`] })
                                 : t("bracket.result.hint")}
-                        </AppText>
+                        </StatusText>
                     )}
                     <PillButton
                         label={t("bracket.result.save")}
