@@ -50,6 +50,15 @@ describe("a match from a challenge", () => {
         expect((await readMatch(matchId)).guestId).toBe(guest.userId);
     });
 
+    test("ends the invitation when another player joins by code", async () => {
+        const challenge = await createAcceptedChallenge();
+        const { matchId, code } = await createWaitingMatch(challenge);
+
+        await callAs(await createPlayer(), "joinMatch", { code });
+
+        expect((await readMatch(matchId)).invitedUserId).toBeNull();
+    });
+
     test("is hosted only by the author", async () => {
         const { challengeId, guest } = await createAcceptedChallenge();
 

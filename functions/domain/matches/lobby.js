@@ -60,9 +60,12 @@ export function getJoinRejectionReason(match, userId, now) {
 
 /** Accepting a rematch confirms its stake, provided that `balance` covers it. */
 export function addMatchGuest(match, { userId, balance, now }) {
-    const acceptsStake = userId === match.invitedUserId && match.hostConfirmed && match.hostStake <= balance;
+    const isInvited = userId === match.invitedUserId;
+    const acceptsStake = isInvited && match.hostConfirmed && match.hostStake <= balance;
     return {
         ...match,
+        // The invited user can read the match, so another guest ends the invitation.
+        invitedUserId: isInvited ? userId : null,
         guestId: userId,
         hasGuest: true,
         playerIds: [match.hostId, userId],

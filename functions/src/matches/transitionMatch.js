@@ -8,7 +8,7 @@ import { closeMatch } from "./closeMatch.js";
 import { getMatchReference, readDocuments, writeFinishEvents, writeMatch } from "./documents.js";
 
 function canAccessMatch(match, userId) {
-    return match.playerIds.includes(userId) || (match.invitedUserId === userId && !match.hasGuest);
+    return match.playerIds.includes(userId) || match.invitedUserId === userId;
 }
 
 async function saveMatch(transaction, storedMatch, changedMatch, now) {

@@ -38,11 +38,13 @@ export default function StakingForm({ match, balance }) {
         }
         const confirmedKey = rejectionReason ? "battle.staking.waitingFor" : "battle.staking.ready";
         return (
-            <AppText role="status" aria-live="polite" variant="caption" align="center" numberOfLines={2}>
-                {t(stakeForm.isConfirmed ? confirmedKey : "battle.staking.confirmFirst", {
-                    name: opponentName,
-                })}
-            </AppText>
+            <View role="status" aria-live="polite">
+                <AppText variant="caption" align="center" numberOfLines={2}>
+                    {t(stakeForm.isConfirmed ? confirmedKey : "battle.staking.confirmFirst", {
+                        name: opponentName,
+                    })}
+                </AppText>
+            </View>
         );
     }
 

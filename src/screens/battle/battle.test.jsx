@@ -1,5 +1,5 @@
 import { MINUTE_MS } from "@spinward/domain";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { impactAsync } from "expo-haptics";
 import { Linking, Platform } from "react-native";
 import { createFakeScanner } from "../../../dev/fakeScanner.js";
@@ -9,15 +9,12 @@ import { readDocument } from "../../../tests/support/documents.js";
 import { ageMatch, createMatchFlows, readMatch } from "../../../tests/support/matchFlows.js";
 import { pressAndroidBack, setNetworkConnected } from "../../../tests/support/phone/deviceEvents.js";
 import { renderApp } from "../../../tests/support/phone/renderApp.jsx";
+import { pressControl, typeText } from "../../../tests/support/phone/userActions.js";
 import { waitUntil } from "../../../tests/support/waitUntil.js";
 
 jest.mock("expo-haptics", () => ({ ...jest.requireActual("expo-haptics"), impactAsync: jest.fn() }));
 
 const flows = createMatchFlows(callOverHttp);
-
-async function pressButton(name) {
-    fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function scanRepeatedly(scanner, text) {
     await screen.findByText("Point the camera at the QR code");
@@ -38,14 +35,14 @@ test("five callbacks for one code join once, and the scanner works again after l
     const scanner = createFakeScanner();
     const { config } = await renderApp({ player: first.guest, path: "/battle", services: { scanner } });
 
-    await pressButton("Join");
+    await pressControl("Join");
     await scanRepeatedly(scanner, `${config.publicPagesUrl}/battle/${first.code}`);
     await screen.findByText("Set the stake");
     expect(await readCodeLookupCount(first.guest)).toBe(1);
 
-    await pressButton("Leave battle");
-    await pressButton("Leave");
-    await pressButton("Join");
+    await pressControl("Leave battle");
+    await pressControl("Leave");
+    await pressControl("Join");
     await scanRepeatedly(scanner, `${config.publicPagesUrl}/battle/${second.code}`);
     await screen.findByText("Set the stake");
     expect((await readMatch(second.matchId)).guestId).toBe(first.guest.userId);
@@ -65,19 +62,30 @@ test("with the camera denied, Settings is offered and a typed code joins", async
     const scanner = createFakeScanner({ permission: { status: "denied", canAskAgain: false } });
     await renderApp({ player: guest, path: "/join-battle", services: { scanner } });
 
-    await pressButton("Open Settings");
-    fireEvent.changeText(screen.getByLabelText("Battle code"), code);
-    await pressButton("Join battle");
+    await pressControl("Open Settings");
+    await typeText("Battle code", code);
+    await pressControl("Join battle");
 
     expect(Linking.openSettings).toHaveBeenCalled();
     expect(await screen.findByText("Set the stake")).toBeOnTheScreen();
+});
+
+test("going back from the host's QR code cancels the code", async () => {
+    const { matchId, host } = await flows.createWaitingMatch();
+    await renderApp({ player: host, path: "/battle" });
+    await screen.findByRole("img", { name: "QR code of this battle" });
+
+    await (Platform.OS === "android" ? pressAndroidBack() : pressControl("Close"));
+
+    expect(await screen.findByRole("button", { name: "Host" })).toBeOnTheScreen();
+    expect(await readMatch(matchId)).toMatchObject({ status: "abandoned", leaverId: host.userId });
 });
 
 test("a stake above the balance is explained and kept", async () => {
     const { host } = await flows.createStakingMatch();
     await renderApp({ player: host });
 
-    fireEvent.changeText(await screen.findByLabelText("Your stake"), "１０１");
+    await typeText("Your stake", "１０１");
 
     expect(await screen.findByText("That's more than you have.")).toBeOnTheScreen();
     expect(screen.getByLabelText("Your stake")).toHaveDisplayValue("１０１");
@@ -86,10 +94,10 @@ test("a stake above the balance is explained and kept", async () => {
 test("going back during a match asks first, and a concession shows the result", async () => {
     const { host, guest } = await flows.createLiveMatch();
     await renderApp({ player: host });
-    await pressButton(`Extreme finish for ${guest.nickname}`);
+    await pressControl(`Extreme finish for ${guest.nickname}`);
 
-    await (Platform.OS === "android" ? pressAndroidBack() : pressButton("Leave battle"));
-    await pressButton("Concede");
+    await (Platform.OS === "android" ? pressAndroidBack() : pressControl("Leave battle"));
+    await pressControl("Concede");
 
     expect(await screen.findByText("100 → 80")).toBeOnTheScreen();
     expect(impactAsync).toHaveBeenCalledWith("heavy");
@@ -101,7 +109,7 @@ test("an idle match warns at 20 minutes, and a queue that arrives after 30 is ex
     await renderApp({ player: host });
     await screen.findByText(/Abandoned in \d+ min/);
     setNetworkConnected(false);
-    await pressButton(`Spin finish for ${host.nickname}`);
+    await pressControl(`Spin finish for ${host.nickname}`);
     await screen.findByText("1 waiting to sync");
     await ageMatch(matchId, 10 * MINUTE_MS);
 
@@ -117,7 +125,7 @@ test("a match in the history opens with every finish", async () => {
     const { host, guest } = await flows.createFinishedMatch();
     await renderApp({ player: guest, path: "/history" });
 
-    await pressButton(new RegExp(`^Lost 0–4 to ${host.nickname}`));
+    await pressControl(new RegExp(`^Lost 0–4 to ${host.nickname}`));
 
     expect(await screen.findByText("Extreme finish")).toBeOnTheScreen();
     expect(screen.getByText("Spin finish")).toBeOnTheScreen();
