@@ -1,6 +1,6 @@
 import { abandonMatch, isMatchActive } from "@spinward/domain";
 
-import { createRefusal } from "../core/refusals.js";
+import { createProfileRequiredRefusal, createRefusal } from "../core/refusals.js";
 import { transitionMatch } from "./transitionMatch.js";
 
 const ACTIVE_MATCH_REASON = "match-already-active";
@@ -8,7 +8,7 @@ const ACTIVE_MATCH_REASON = "match-already-active";
 /** A player has at most one active match, so that a stake cannot be spent twice. */
 export function assertNoActiveMatch(account) {
     if (!account) {
-        throw createRefusal("profile-required", "The caller has no active profile.");
+        throw createProfileRequiredRefusal();
     }
     if (account.activeMatchId) {
         throw createRefusal(ACTIVE_MATCH_REASON, `Match ${account.activeMatchId} is still active.`, {

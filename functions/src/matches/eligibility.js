@@ -1,6 +1,6 @@
 import { getStandingBalance, parseSnapshot } from "@spinward/domain";
 
-import { createRefusal } from "../core/refusals.js";
+import { createProfileRequiredRefusal, createRefusal } from "../core/refusals.js";
 import { getTournamentReference } from "../tournaments/references.js";
 
 /**
@@ -22,7 +22,7 @@ export function getAvailableBalance(match, standing) {
         throw createRefusal("match-entrant-required", `The player has no active entry in ${tournamentId}.`);
     }
     if (!standing) {
-        throw createRefusal("profile-required", "The player has no active profile.");
+        throw createProfileRequiredRefusal();
     }
     const balance = getStandingBalance(match, standing);
     if (balance < 1) {
