@@ -3,7 +3,6 @@ import { act } from "@testing-library/react-native";
 import { AppState, DeviceEventEmitter } from "react-native";
 
 const networkListeners = new Set();
-const appStateListeners = new Set();
 let isConnected = true;
 
 beforeEach(() => {
@@ -14,23 +13,11 @@ beforeEach(() => {
         listener({ isConnected });
         return () => networkListeners.delete(listener);
     });
-    AppState.addEventListener.mockImplementation((eventName, listener) => {
-        if (eventName === "change") {
-            appStateListeners.add(listener);
-        }
-        return { remove: () => appStateListeners.delete(listener) };
-    });
 });
 
 export function setNetworkConnected(nextIsConnected) {
     isConnected = nextIsConnected;
     act(() => networkListeners.forEach((listener) => listener({ isConnected })));
-}
-
-/** Moves the app to "active", "inactive" or "background". */
-export function setAppState(appState) {
-    AppState.currentState = appState;
-    act(() => appStateListeners.forEach((listener) => listener(appState)));
 }
 
 /** Presses Android's back button. It has no effect under the iOS preset. */
