@@ -28,20 +28,25 @@ function buildUnreadQuery(firestore, userId, rowLimit) {
     );
 }
 
-export function useUnreadNotificationCount() {
+function useUnreadNotificationIds() {
     const { userId } = useSession();
     const { data: unreadRows } = useLiveRows({
         queryKey: ["unreadNotifications"],
         buildQuery: (firestore) => buildUnreadQuery(firestore, userId, UNREAD_COUNT_LIMIT),
         persist: true,
     });
-    return unreadRows?.length ?? 0;
+    return unreadRows?.map(({ id }) => id) ?? [];
 }
 
-/** The paged list with its `unreadCount`. It is read again whenever that count changes. */
+export function useUnreadNotificationCount() {
+    return useUnreadNotificationIds().length;
+}
+
+/** The paged list with its `unreadCount`. It is read again whenever the unread entries change. */
 export function useNotifications() {
     const { userId } = useSession();
-    const unreadCount = useUnreadNotificationCount();
+    const unreadIds = useUnreadNotificationIds();
+    const unreadKey = unreadIds.join();
     const listQuery = usePagedQuery({
         queryKey: LIST_KEY,
         buildQuery: (firestore) => collection(firestore, getNotificationsPath(userId)),
@@ -52,9 +57,9 @@ export function useNotifications() {
 
     useEffect(() => {
         refetch();
-    }, [unreadCount]);
+    }, [unreadKey]);
 
-    return { ...listQuery, unreadCount };
+    return { ...listQuery, unreadCount: unreadIds.length };
 }
 
 export function useMarkNotificationRead() {

@@ -31,7 +31,7 @@ export default function TournamentDetailScreen({ navigation, route }) {
     // The offline cache holds no invite code.
     const canInvite = tournament?.status === "open" && Boolean(tournament.inviteCode);
     const isFinished = tournament?.status === "finished";
-    const handleInvite = () => navigation.setParams({ showsInvite: true });
+    const handleInviteOpen = () => navigation.setParams({ showsInvite: true });
 
     function handleRefresh() {
         tournamentQuery.refetch();
@@ -50,7 +50,7 @@ export default function TournamentDetailScreen({ navigation, route }) {
                         <RoundIconButton
                             icon="share-variant-outline"
                             label={t("events.invite.title")}
-                            onPress={handleInvite}
+                            onPress={handleInviteOpen}
                         />
                     )}
                     {tournament && <TournamentMenu tournament={tournament} />}
@@ -79,7 +79,7 @@ export default function TournamentDetailScreen({ navigation, route }) {
                         tournament={tournament}
                         standingsQuery={standingsQuery}
                         onRefresh={handleRefresh}
-                        onInvite={handleInvite}
+                        onInvite={handleInviteOpen}
                         header={
                             <>
                                 <TournamentHero tournament={tournament} />
