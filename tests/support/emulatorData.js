@@ -13,11 +13,18 @@ async function requestEmulator(method, port, path) {
     return response;
 }
 
+function getProjectPath() {
+    return `/emulator/v1/projects/${process.env.GCLOUD_PROJECT}`;
+}
+
+export async function clearAccounts() {
+    await requestEmulator("DELETE", ports.auth, `${getProjectPath()}/accounts`);
+}
+
 /** Deletes every document and account of the project that `connectAdminSdk` selected. */
 export async function clearProject() {
-    const projectPath = `/emulator/v1/projects/${process.env.GCLOUD_PROJECT}`;
-    await requestEmulator("DELETE", ports.firestore, `${projectPath}/databases/(default)/documents`);
-    await requestEmulator("DELETE", ports.auth, `${projectPath}/accounts`);
+    await requestEmulator("DELETE", ports.firestore, `${getProjectPath()}/databases/(default)/documents`);
+    await clearAccounts();
 }
 
 /** Runs `action` while the Functions emulator drops Firestore events, for bulk writes. */
