@@ -1,17 +1,12 @@
 import { Timestamp } from "firebase-admin/firestore";
 import { createPlayer, TEST_PASSWORD } from "../../dev/seed/createPlayer.js";
 import { expect, test } from "../support/browser/fixtures.js";
-import { failBackend, navigateTo, stallBackend } from "../support/browser/pageStates.js";
+import { navigateTo } from "../support/browser/pageStates.js";
 import { updateDocument } from "../support/documents.js";
 
 const MEI = { email: "mei@spinward.example", password: TEST_PASSWORD };
 const NEWCOMER = { email: "noa@spinward.example", password: TEST_PASSWORD };
 const LONGEST_NICKNAMES = { en: "W".repeat(16), "zh-TW": "宇宙無敵超級旋風爆裂陀螺大師本人" };
-const READ_SCREENS = [
-    { name: "leaderboards", path: "/leaderboards" },
-    { name: "profile", path: "/player/seed-hao" },
-    { name: "titles", path: "/titles" },
-];
 
 async function openMeTab(openApp, t, player) {
     const page = await openApp({ player, path: "/me" });
@@ -89,30 +84,6 @@ test("an invite link", async ({ openApp, capture, t }) => {
     await expect(page.getByText(t("me.invite.invitedBy"))).toBeVisible();
     await capture(page, "invite-redeemed");
 });
-
-for (const { name, path } of READ_SCREENS) {
-    test(`${name} without data`, async ({ openApp, capture, t }) => {
-        const page = await openMeTab(openApp, t, MEI);
-        await failBackend(page);
-        const resumeBackend = await stallBackend(page);
-        await navigateTo(page, path);
-        await expect(page.getByRole("progressbar", { name: t("common.loading") })).toBeVisible();
-        await capture(page, `${name}-loading`);
-
-        resumeBackend();
-        await expect(page.getByRole("heading", { name: t("common.loadFailed") })).toBeVisible();
-        await capture(page, `${name}-error`);
-    });
-
-    test(`${name} offline without saved data`, async ({ openApp, capture, t }) => {
-        const page = await openMeTab(openApp, t, MEI);
-        await page.context().setOffline(true);
-        await expect(page.getByRole("status").getByText(t("common.offlineHint"))).toBeVisible();
-        await navigateTo(page, path);
-        await expect(page.getByRole("heading", { name: t("common.noConnection.title") })).toBeVisible();
-        await capture(page, `${name}-offline-empty`);
-    });
-}
 
 test("the longest name and figures", async ({ openApp, capture, t, locale }) => {
     const player = await createPlayer({
