@@ -14,6 +14,7 @@ import { startProcess } from "./startProcess.js";
 const STATE_DIRECTORY = resolvePath(".cache", `emulators-${portOffset}`);
 const READY_LINE = "All emulators ready";
 const LOAD_FAILURE_LINE = "Failed to load function definition";
+const KEEP_ALIVE_PRELOAD_URL = new URL("./disableKeepAlive.js", import.meta.url);
 
 export const EMULATOR_LOG_PATH = path.join(STATE_DIRECTORY, "emulators.log");
 
@@ -44,6 +45,7 @@ async function createEnvironment() {
         // Unlike JAVA_TOOL_OPTIONS, this overrides the CLI's arguments, which log every request.
         _JAVA_OPTIONS:
             "-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1 -Dgoogle.cloud_firestore.debug_log_level=WARNING",
+        NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ""} --import=${KEEP_ALIVE_PRELOAD_URL}`,
         METADATA_SERVER_DETECTION: "none",
         FUNCTIONS_DISCOVERY_TIMEOUT: "120",
         // Discovery over HTTP binds a random port from 8000 to 9000, which can be one of `ports`.
