@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -8,7 +9,7 @@ import SurfaceCard from "../common/SurfaceCard.jsx";
 import BracketNavigationButtons from "./BracketNavigationButtons.jsx";
 
 /** The bar under a bracket: its progress, and the ways to move around it. */
-export default function BracketProgressBar({ playedCount, matchCount, ...buttonProps }) {
+function BracketProgressBar({ playedCount, matchCount, ...buttonProps }) {
     const { t } = useTranslation();
     const progressText = t("bracket.progress", { playedCount, matchCount });
     return (
@@ -23,6 +24,8 @@ export default function BracketProgressBar({ playedCount, matchCount, ...buttonP
         </SurfaceCard>
     );
 }
+
+export default memo(BracketProgressBar);
 
 const styles = StyleSheet.create({
     bar: { flexDirection: "row", alignItems: "center", gap: spacing.xs, padding: spacing.sm },

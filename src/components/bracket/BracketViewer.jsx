@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { BRACKET_SECTIONS, describeBracket } from "@spinward/domain";
-import { useCallback, useMemo, useRef, useState } from "react";
+import { useCallback, useDeferredValue, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useIsOnline } from "../../context/connectivity.js";
@@ -33,6 +33,8 @@ export default function BracketViewer({ bracket, results, isDisconnected, update
         () => describeBracket(bracket.playerNames, results),
         [bracket.playerNames, results],
     );
+    // A result paints its cards first, and the counters follow.
+    const { readyMatches, playedCount, matchCount } = useDeferredValue(state);
     const gridRef = useRef(null);
     // Each jump has its own `key`, so the content mounts again at the new position.
     const [position, setPosition] = useState({ view: "winners", key: 0 });
@@ -76,13 +78,13 @@ export default function BracketViewer({ bracket, results, isDisconnected, update
                     onAction={handleRequestAccess}
                 />
             )}
-            <BracketViewChips view={view} readyCount={state.readyMatches.length} onChange={handleJump} />
+            <BracketViewChips view={view} readyCount={readyMatches.length} onChange={handleJump} />
         </>
     );
     const footer = (
         <BracketProgressBar
-            playedCount={state.playedCount}
-            matchCount={state.matchCount}
+            playedCount={playedCount}
+            matchCount={matchCount}
             onOpenSheet={setSheetName}
             onFit={BRACKET_SECTIONS.includes(view) && !isListMode ? handleFit : null}
         />

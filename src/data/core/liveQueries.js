@@ -23,7 +23,14 @@ export function useListener({ queryKey, buildTarget, parse, persist = false, ena
     const listenerId = hashKey([queryKey, attemptCount]);
 
     const startListener = useEffectEvent(() => {
-        const reportState = (state) => setLastReport({ listenerId, state });
+        let reportedState = null;
+
+        function reportState(state) {
+            if (state !== reportedState) {
+                reportedState = state;
+                setLastReport({ listenerId, state });
+            }
+        }
 
         function handleSnapshot(snapshot) {
             if (!snapshot.metadata.fromCache) {

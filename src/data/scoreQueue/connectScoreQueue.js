@@ -9,6 +9,8 @@ import { createScoreQueue } from "./createScoreQueue.js";
 const PERMANENT_REASONS = ["match-not-found", "invalid-request"];
 
 async function submitOperations(firebase, request) {
+    // Yields to the frame that shows the tap, which preparing the request would delay.
+    await new Promise((resolve) => setTimeout(resolve));
     try {
         return await callFunction(firebase, "submitScoreOperations", request);
     } catch (error) {

@@ -4,13 +4,11 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
-import { colors } from "../../../theme/theme.js";
-import AppText from "../../common/AppText.jsx";
-import { formatStageName } from "../matchText.js";
 import GridCards from "./GridCards.jsx";
-import { COLUMN_PITCH, findNearestCell, GRID_MARGIN, layOutGrid } from "./gridLayout.js";
+import { findNearestCell, GRID_MARGIN, layOutGrid } from "./gridLayout.js";
 import GridOverview from "./GridOverview.jsx";
 import { clampToRange, clampTransform, getFitScale } from "./gridTransform.js";
+import RoundNames from "./RoundNames.jsx";
 import { useGridGestures } from "./useGridGestures.js";
 
 const HEADER_HEIGHT = 28;
@@ -91,19 +89,7 @@ export default function GridViewport({ ref, size, rounds, focusedSlot, highlight
     return (
         <>
             <Animated.View style={[styles.header, { width }, headerStyle]}>
-                {mountedBounds &&
-                    rounds.map(({ stage, number }, index) => (
-                        <AppText
-                            key={index}
-                            variant="label"
-                            color={colors.onSurfaceVariant}
-                            numberOfLines={1}
-                            allowFontScaling={false}
-                            style={styles.roundName}
-                        >
-                            {formatStageName(t, stage, number)}
-                        </AppText>
-                    ))}
+                {mountedBounds && <RoundNames rounds={rounds} />}
             </Animated.View>
             <GestureDetector gesture={gesture}>
                 <View collapsable={false} style={styles.viewport}>
@@ -142,7 +128,6 @@ const styles = StyleSheet.create({
         paddingLeft: GRID_MARGIN,
         transformOrigin: "left center",
     },
-    roundName: { width: COLUMN_PITCH, flexShrink: 0 },
     viewport: { flex: 1, overflow: "hidden" },
     content: { position: "absolute", transformOrigin: "left top" },
 });
