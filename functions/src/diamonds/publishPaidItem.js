@@ -2,14 +2,17 @@ import { getFirestore } from "firebase-admin/firestore";
 
 import { createRefusal } from "../core/refusals.js";
 import { getLedgerCollection } from "./ledger.js";
-import { readAccount } from "../core/readAccount.js";
+import { readAccountWithDocuments } from "../core/readAccount.js";
 import { refundDiamonds } from "./refundDiamonds.js";
 import { spendDiamonds } from "./spendDiamonds.js";
 
 function consumeCharge({ userId, chargeId, writeItem }) {
     return getFirestore().runTransaction(async (transaction) => {
-        await readAccount(transaction, userId);
-        const charge = await transaction.get(getLedgerCollection().doc(chargeId));
+        const [, charge] = await readAccountWithDocuments(
+            transaction,
+            userId,
+            getLedgerCollection().doc(chargeId),
+        );
         if (charge.get("status") === "consumed") {
             return charge.get("itemId");
         }

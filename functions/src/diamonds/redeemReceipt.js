@@ -6,7 +6,7 @@ import { getFirestore, Timestamp } from "firebase-admin/firestore";
 import { consumeRateLimit } from "../core/rateLimits.js";
 import { createRefusal } from "../core/refusals.js";
 import { appendLedgerEntry } from "./ledger.js";
-import { readAccount } from "../core/readAccount.js";
+import { readAccountWithDocuments } from "../core/readAccount.js";
 import { consumePurchase, getPurchaseReference } from "./storePurchases.js";
 
 const STORE_LOOKUP_LIMIT = { name: "storeLookup", maxCount: 40, windowMs: 10 * MINUTE_MS };
@@ -29,8 +29,11 @@ function assertBuyer(accountToken, userId) {
 
 function creditPurchase({ receipt, userId, diamondCount, isTest, now }) {
     return getFirestore().runTransaction(async (transaction) => {
-        const account = await readAccount(transaction, userId);
-        const purchase = await transaction.get(getPurchaseReference(receipt));
+        const [account, purchase] = await readAccountWithDocuments(
+            transaction,
+            userId,
+            getPurchaseReference(receipt),
+        );
         if (purchase.exists) {
             return getCreditedCount(purchase, userId);
         }

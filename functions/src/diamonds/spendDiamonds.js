@@ -3,14 +3,15 @@ import { getFirestore } from "firebase-admin/firestore";
 
 import { createRefusal } from "../core/refusals.js";
 import { appendLedgerEntry, getLedgerCollection } from "./ledger.js";
-import { readAccount } from "../core/readAccount.js";
+import { readAccountWithDocuments } from "../core/readAccount.js";
 
 /** A refunded charge stays in the ledger, so a retry of its request takes the next attempt number. */
-async function readCurrentCharge(transaction, requestKey, attemptNumber = 1) {
-    const charge = await transaction.get(getLedgerCollection().doc(`${requestKey}_${attemptNumber}`));
+async function readAccountAndCharge(transaction, userId, requestKey, attemptNumber = 1) {
+    const chargeReference = getLedgerCollection().doc(`${requestKey}_${attemptNumber}`);
+    const [account, charge] = await readAccountWithDocuments(transaction, userId, chargeReference);
     return charge.get("status") === "refunded"
-        ? readCurrentCharge(transaction, requestKey, attemptNumber + 1)
-        : charge;
+        ? readAccountAndCharge(transaction, userId, requestKey, attemptNumber + 1)
+        : { account, charge };
 }
 
 /**
@@ -21,8 +22,11 @@ async function readCurrentCharge(transaction, requestKey, attemptNumber = 1) {
 export function spendDiamonds({ userId, requestId, reason, now }) {
     const price = DIAMOND_PRICES[reason];
     return getFirestore().runTransaction(async (transaction) => {
-        const account = await readAccount(transaction, userId);
-        const charge = await readCurrentCharge(transaction, `${reason}_${userId}_${requestId}`);
+        const { account, charge } = await readAccountAndCharge(
+            transaction,
+            userId,
+            `${reason}_${userId}_${requestId}`,
+        );
         if (charge.exists) {
             return charge.id;
         }

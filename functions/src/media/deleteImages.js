@@ -36,12 +36,16 @@ export async function deleteImageIfUnused(mediaStorage, url) {
         if (record.get("url") !== url) {
             return null;
         }
-        if (await isImageInUse(transaction, url)) {
+        const [isInUse, isReported] = await Promise.all([
+            isImageInUse(transaction, url),
+            isImageReported(transaction, url),
+        ]);
+        if (isInUse) {
             transaction.update(record.ref, { usageCheckAt: null });
             return null;
         }
         // The moderator must still see a photo that its author removed after the report.
-        if (await isImageReported(transaction, url)) {
+        if (isReported) {
             transaction.update(record.ref, {
                 usageCheckAt: Timestamp.fromMillis(Date.now() + UNUSED_IMAGE_RETENTION_MS),
             });
