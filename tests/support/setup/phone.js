@@ -5,6 +5,7 @@ import "../phone/pendingTimers.js";
 import { format } from "node:util";
 import { configure } from "@testing-library/react-native";
 import { isUnexpectedConsoleMessage } from "../consoleMessages.js";
+import { retryAfterStreamCorruption } from "../phone/retryAfterStreamCorruption.js";
 
 const consoleMessages = [];
 
@@ -23,6 +24,9 @@ beforeEach(() => {
         );
     }
 });
+
+// Hooks run in this order, so the retry sees the messages before the next hook removes them.
+retryAfterStreamCorruption(consoleMessages);
 
 afterEach(() => {
     expect(consoleMessages.splice(0).filter(isUnexpectedConsoleMessage)).toEqual([]);
