@@ -1,5 +1,4 @@
 import { DarkTheme } from "@react-navigation/native";
-import { MD3DarkTheme } from "react-native-paper";
 import accents from "../../assets/themes/accents.json";
 import material from "../../assets/themes/material.json";
 import { applyOpacity } from "./colorMath.js";
@@ -102,11 +101,14 @@ export const toneVisuals = {
 
 export const shadows = { floating: `0 6px 16px ${applyOpacity(scheme.shadow, 0.45)}` };
 
+// Paper's Babel plugin has no path for `MD3DarkTheme`, so importing it would bundle every Paper component.
 export const paperTheme = {
-    ...MD3DarkTheme,
+    dark: true,
+    mode: "adaptive",
     colors: {
-        ...MD3DarkTheme.colors,
         ...scheme,
+        surfaceDisabled: applyOpacity(scheme.onSurface, 0.12),
+        onSurfaceDisabled: applyOpacity(scheme.onSurface, 0.38),
         backdrop: colors.backdrop,
         elevation: {
             level0: colors.transparent,
