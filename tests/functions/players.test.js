@@ -110,6 +110,16 @@ describe("redeemInviteCode", () => {
         expect(await readProfile(inviter)).toMatchObject({ socialCount: 1 });
     });
 
+    test("two friends who redeem at once both count", async () => {
+        const friends = [friend, await createPlayer()];
+
+        await Promise.all(
+            friends.map((player) => callAs(player, "redeemInviteCode", { code: inviter.inviteCode })),
+        );
+
+        expect(await readProfile(inviter)).toMatchObject({ socialCount: 2 });
+    });
+
     test("refuses a second inviter", async () => {
         const otherInviter = await createPlayer();
         await callAs(friend, "redeemInviteCode", { code: inviter.inviteCode });

@@ -1,11 +1,10 @@
-import { getFirestore } from "firebase-admin/firestore";
-
+import { FieldValue, getFirestore } from "firebase-admin/firestore";
 import { resolveCode } from "../core/codes.js";
-import { recountSocialScore } from "../core/recountSocialScore.js";
-import { getAccountReference } from "../core/references.js";
-import { createProfileRequiredRefusal, createRefusal } from "../core/refusals.js";
+import { readAccountWithDocuments } from "../core/readAccount.js";
+import { getAccountReference, getProfileReference } from "../core/references.js";
+import { createRefusal } from "../core/refusals.js";
 
-/** Sets the caller's `invitedBy` once, and recounts the inviter's social score. The same code can be retried. */
+/** Sets the caller's `invitedBy` once, and raises the inviter's social score. The same code can be retried. */
 export async function redeemInviteCode({ data, userId, now }) {
     const inviterId = await resolveCode({ code: data.code, expectedKind: "invite", userId, now });
     if (inviterId === userId) {
@@ -13,20 +12,22 @@ export async function redeemInviteCode({ data, userId, now }) {
     }
 
     await getFirestore().runTransaction(async (transaction) => {
-        const [account, inviterAccount] = await transaction.getAll(
-            getAccountReference(userId),
+        const [account, inviterAccount] = await readAccountWithDocuments(
+            transaction,
+            userId,
             getAccountReference(inviterId),
         );
-        if (!account.exists) {
-            throw createProfileRequiredRefusal();
-        }
         if (!inviterAccount.exists) {
             throw createRefusal("code-unknown", "The owner of the code has no active profile.");
         }
-        if ((account.get("invitedBy") ?? inviterId) !== inviterId) {
+        if (account.get("invitedBy") === inviterId) {
+            return;
+        }
+        if (account.get("invitedBy")) {
             throw createRefusal("invite-already-redeemed", "The caller's invitedBy names another user.");
         }
+        // Both writes commit together, so the increment equals what recountSocialScore would find.
         transaction.update(account.ref, { invitedBy: inviterId });
+        transaction.update(getProfileReference(inviterId), { socialCount: FieldValue.increment(1) });
     });
-    await recountSocialScore(inviterId);
 }
