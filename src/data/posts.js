@@ -1,17 +1,15 @@
-import { canMarkPostSold } from "@spinward/domain";
 import { useQueryClient } from "@tanstack/react-query";
-import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
-import { collection, query, serverTimestamp, where } from "firebase/firestore";
+import { collection, query, where } from "firebase/firestore";
 import { useMemo } from "react";
 
 import { useSession } from "../context/session.js";
 import { useUnblockedRows } from "./blockedUsers.js";
 import { useAction } from "./core/actions.js";
-import { callFunction } from "./core/callFunction.js";
 import { replaceListedRow, useListedDocument } from "./core/listedDocuments.js";
 import { deleteOwnedDocument, updateOwnedDocument } from "./core/ownedWrites.js";
 import { usePagedQuery } from "./core/serverQueries.js";
 import { clearPostDraft } from "./postDraft.js";
+import { editPost, publishPost } from "./postWrites.js";
 import { useProfilePrefetch } from "./profiles.js";
 
 const POST_LISTS_KEY = ["posts"];
@@ -55,30 +53,18 @@ export function usePost(postId) {
 export function usePublishPost() {
     return useAction(
         async ({ draftId, content }, { firebase, userId }) => {
-            // An unchanged draft repeats its request ID, even after a restart, and is charged once. A changed
-            // draft gets a new one, since the server would answer the old ID with the post that it already has.
-            const requestId = await digestStringAsync(
-                CryptoDigestAlgorithm.SHA256,
-                JSON.stringify([draftId, content]),
-            );
-            const result = await callFunction(firebase, "publishPost", { ...content, requestId });
+            const postId = await publishPost(firebase, draftId, content);
             await clearPostDraft(userId);
-            return result;
+            return { postId };
         },
         { invalidates: [POST_LISTS_KEY] },
     );
 }
 
 export function useEditPost(post) {
-    return useAction(
-        (content, { firebase }) =>
-            updateOwnedDocument(firebase, `posts/${post.id}`, {
-                ...content,
-                sold: post.sold && canMarkPostSold(content),
-                editedAt: serverTimestamp(),
-            }),
-        { invalidates: [POST_LISTS_KEY] },
-    );
+    return useAction((content, { firebase }) => editPost(firebase, post, content), {
+        invalidates: [POST_LISTS_KEY],
+    });
 }
 
 export function useSetPostSold(postId, options) {

@@ -63,7 +63,7 @@ test("a retry after the last diamond was spent returns the same post", async () 
     const first = await publishPost(author, { requestId: "r1" });
     const second = await publishPost(author, { requestId: "r1" });
 
-    expect(second.postId).toBe(first.postId);
+    expect(second).toMatchObject({ postId: first.postId, isRepeated: true });
     expect(await readOutcome(author)).toEqual({ postCount: 1, balance: 0, ledgerSum: 0 });
 });
 

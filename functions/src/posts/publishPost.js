@@ -5,6 +5,7 @@ import { createRefusal } from "../core/refusals.js";
 import { publishPaidItem } from "../diamonds/publishPaidItem.js";
 import { assertUsableImages } from "../media/imageRecords.js";
 
+/** A repeated `requestId` returns the earlier post, unchanged, with `isRepeated`. */
 export async function publishPost({ data: { requestId, ...fields }, userId, account, now }) {
     if (!getAllowedPostCategories(account.roles).includes(fields.category)) {
         throw createRefusal("official-role-required", 'Category "official" needs the "official" role.');
@@ -12,6 +13,7 @@ export async function publishPost({ data: { requestId, ...fields }, userId, acco
     // The first check spares a charge and its refund; the second excludes a concurrent deletion.
     await assertUsableImages(account, fields.imageUrls);
 
+    const reference = getFirestore().collection("posts").doc();
     const postId = await publishPaidItem({
         userId,
         requestId,
@@ -19,7 +21,6 @@ export async function publishPost({ data: { requestId, ...fields }, userId, acco
         now,
         async writeItem(transaction) {
             await assertUsableImages(account, fields.imageUrls, transaction);
-            const reference = getFirestore().collection("posts").doc();
             transaction.create(reference, {
                 ...fields,
                 authorId: userId,
@@ -32,5 +33,5 @@ export async function publishPost({ data: { requestId, ...fields }, userId, acco
             return reference.id;
         },
     });
-    return { postId };
+    return { postId, isRepeated: postId !== reference.id };
 }
