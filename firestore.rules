@@ -62,10 +62,11 @@ service cloud.firestore {
         'TW-(TPE|NWT|TAO|TXG|TNN|KHH|KEE|HSZ|CYI|HSQ|MIA|CHA|NAN|YUN|CYQ|PIF|ILA|HUA|TTT|PEN|KIN|LIE)');
     }
 
-    // The upload function sets mediaUrlPrefix to "<media host>/<user ID>/".
-    function isOwnImageUrl(url) {
-      let prefix = getAccount().mediaUrlPrefix;
-      return url != prefix && url.replace('[A-Za-z0-9_-]+[.]jpg$', '') == prefix;
+    // A write can read ten documents, which the account and a post's nine image records use up.
+    function isOwnStoredImage(url) {
+      let imageId = url.replace('^.*/|[.]jpg$', '');
+      let image = get(/databases/$(database)/documents/images/$(imageId)).data;
+      return isUser(image.ownerId) && image.url == url && image.status == 'stored';
     }
 
     // Players
@@ -149,7 +150,7 @@ service cloud.firestore {
     function isAllowedImageAt(imageUrls, index) {
       return imageUrls.size() <= index
         || imageUrls[index] in resource.data.imageUrls
-        || isOwnImageUrl(imageUrls[index]);
+        || isOwnStoredImage(imageUrls[index]);
     }
 
     function hasAllowedImages(imageUrls) {
@@ -250,7 +251,7 @@ service cloud.firestore {
         && isText(tournament.name, '.{1,50}')
         && isLongText(tournament.description)
         && isText(tournament.prizes, '.{0,500}')
-        && (tournament.posterUrl in [null, resource.data.posterUrl] || isOwnImageUrl(tournament.posterUrl));
+        && (tournament.posterUrl in [null, resource.data.posterUrl] || isOwnStoredImage(tournament.posterUrl));
     }
 
     match /tournaments/{tournamentId} {

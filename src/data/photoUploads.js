@@ -1,4 +1,4 @@
-import { UNUSED_IMAGE_RETENTION_MS } from "@spinward/domain";
+import { HOUR_MS, MINUTE_MS, UNUSED_IMAGE_RETENTION_MS } from "@spinward/domain";
 import { randomUUID } from "expo-crypto";
 import { useEffect, useEffectEvent, useState } from "react";
 
@@ -7,11 +7,18 @@ import { convertToRequestError, RequestError } from "./core/requestErrors.js";
 import { getServerTime } from "./core/serverTime.js";
 
 const QUEUED = { status: "queued", url: null, uploadedAt: null, error: null };
+// The margin replaces an upload before the server's clean-up can delete it.
+const UPLOAD_LIFETIME_MS = UNUSED_IMAGE_RETENTION_MS - HOUR_MS;
+
+function isUploadExpired({ uploadedAt }) {
+    return uploadedAt !== null && getServerTime() - uploadedAt >= UPLOAD_LIFETIME_MS;
+}
 
 function createPhoto({ localUri = null, url = null, uploadedAt = null }) {
     const photo = { ...QUEUED, id: randomUUID(), localUri };
-    const isExpired = uploadedAt !== null && getServerTime() - uploadedAt >= UNUSED_IMAGE_RETENTION_MS;
-    return url && !isExpired ? { ...photo, status: "uploaded", url, uploadedAt } : photo;
+    return url && !isUploadExpired({ uploadedAt })
+        ? { ...photo, status: "uploaded", url, uploadedAt }
+        : photo;
 }
 
 function explainFailure(cause, photo) {
@@ -27,7 +34,7 @@ function explainFailure(cause, photo) {
  * error }`, and `status` is "queued", "converting", "uploading", "uploaded" or "failed".
  *
  * @param {object} options `initialPhotos` holds `{ url }` for a saved image, or the photos of a stored draft.
- *   A draft's photo is uploaded again if its upload was unfinished or has expired.
+ *   A photo is uploaded again if its upload was unfinished, or expires before the form is saved.
  */
 export function usePhotoUploads({ maxCount, initialPhotos = [] }) {
     const { mediaStore } = useServices();
@@ -65,6 +72,17 @@ export function usePhotoUploads({ maxCount, initialPhotos = [] }) {
         }
     }
 
+    function retryPhoto(photo) {
+        updatePhoto(photo, QUEUED);
+        uploadPhoto(photo);
+    }
+
+    const renewExpiredUploads = useEffectEvent(() => photos.filter(isUploadExpired).forEach(retryPhoto));
+    useEffect(() => {
+        const timer = setInterval(() => renewExpiredUploads(), MINUTE_MS);
+        return () => clearInterval(timer);
+    }, []);
+
     const resumeUploads = useEffectEvent(() => restoredPhotos.filter(({ url }) => !url).forEach(uploadPhoto));
     useEffect(() => {
         resumeUploads();
@@ -84,10 +102,7 @@ export function usePhotoUploads({ maxCount, initialPhotos = [] }) {
             setPhotos((current) => [...current, ...newPhotos]);
             newPhotos.forEach(uploadPhoto);
         },
-        retryPhoto(photo) {
-            updatePhoto(photo, QUEUED);
-            uploadPhoto(photo);
-        },
+        retryPhoto,
         removePhoto(photo) {
             abortControllers.get(photo.id)?.abort();
             setPhotos((current) => current.filter(({ id }) => id !== photo.id));

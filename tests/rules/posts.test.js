@@ -14,7 +14,10 @@ import {
 } from "firebase/firestore";
 
 import { buildPost } from "../support/posts.js";
-import { buildPlayerDocuments, setUpRules } from "../support/rules.js";
+import { buildImageDocuments, buildPlayerDocuments, setUpRules } from "../support/rules.js";
+
+const OTHER_USER_URL = "https://media.example.com/other/a.jpg";
+const DELETING_URL = "https://media.example.com/author/deleting.jpg";
 
 const { getDatabaseAs, writeDocuments } = setUpRules();
 
@@ -23,6 +26,9 @@ function arrangePost({ post, account } = {}) {
         ...buildPlayerDocuments("author", { account }),
         ...buildPlayerDocuments("other"),
         ...buildPlayerDocuments("moderator", { account: { roles: ["moderator"] } }),
+        ...buildImageDocuments("author", buildOwnUrls(MAX_POST_IMAGE_COUNT + 1)),
+        ...buildImageDocuments("author", [DELETING_URL], "deleting"),
+        ...buildImageDocuments("other", [OTHER_USER_URL]),
         "posts/p1": buildPost({ authorId: "author", ...post }),
     });
 }
@@ -94,12 +100,11 @@ describe("editing", () => {
         ["a title above the limit", { title: "a".repeat(MAX_POST_TITLE_LENGTH + 1) }],
         ["a body above the limit", { body: "a".repeat(MAX_POST_BODY_LENGTH + 1) }],
         ["a tenth image", { imageUrls: buildOwnUrls(MAX_POST_IMAGE_COUNT + 1) }],
-        [
-            "another user's image",
-            { imageUrls: [...buildOwnUrls(8), "https://media.example.com/other/a.jpg"] },
-        ],
-        ["a path out of the own prefix", { imageUrls: ["https://media.example.com/author/../other/a.jpg"] }],
-        ["an image on another host", { imageUrls: ["https://other.example.com/author/a.jpg"] }],
+        ["another user's image", { imageUrls: [...buildOwnUrls(8), OTHER_USER_URL] }],
+        ["a path out of the own prefix", { imageUrls: ["https://media.example.com/author/../other/0.jpg"] }],
+        ["an image on another host", { imageUrls: ["https://other.example.com/author/0.jpg"] }],
+        ["a deleted image", { imageUrls: ["https://media.example.com/author/deleted.jpg"] }],
+        ["an image whose deletion has begun", { imageUrls: [DELETING_URL] }],
         ["a move into the official category", { category: "official" }],
         ["an unknown city", { city: "Taipei" }],
         ["sold outside buy and sell", { sold: true }],

@@ -13,7 +13,7 @@ import {
     where,
 } from "firebase/firestore";
 
-import { buildPlayerDocuments, setUpRules } from "../support/rules.js";
+import { buildImageDocuments, buildPlayerDocuments, setUpRules } from "../support/rules.js";
 
 const TOURNAMENT = {
     organiserId: "organiser",
@@ -28,6 +28,8 @@ const TOURNAMENT = {
     isOrganiserEntrant: false,
     createdAt: Timestamp.now(),
 };
+const POSTER_URL = "https://media.example.com/organiser/poster.jpg";
+const ENTRANT_IMAGE_URL = "https://media.example.com/entrant/photo.jpg";
 const ENTRY = { tournamentId: "cup", tokens: 100, wins: 0, losses: 0, status: "active" };
 
 const { getDatabaseAs, writeDocuments } = setUpRules();
@@ -40,6 +42,8 @@ beforeEach(() =>
     writeDocuments({
         ...buildPlayerDocuments("organiser"),
         ...buildPlayerDocuments("entrant"),
+        ...buildImageDocuments("organiser", [POSTER_URL]),
+        ...buildImageDocuments("entrant", [ENTRANT_IMAGE_URL]),
         "tournaments/cup": TOURNAMENT,
         "tournaments/cup/entries/entrant": { ...ENTRY, userId: "entrant" },
         "tournaments/cup/entries/removed": { ...ENTRY, userId: "removed", status: "removed" },
@@ -67,10 +71,13 @@ describe("reading", () => {
 
 describe("editing", () => {
     test("the organiser edits the name, description, prizes and poster", async () => {
-        const posterUrl = "https://media.example.com/organiser/poster.jpg";
-
         await assertSucceeds(
-            editAs("organiser", { name: "冬季盃", description: "A\nB", prizes: "Medal", posterUrl }),
+            editAs("organiser", {
+                name: "冬季盃",
+                description: "A\nB",
+                prizes: "Medal",
+                posterUrl: POSTER_URL,
+            }),
         );
     });
 
@@ -95,7 +102,8 @@ describe("editing", () => {
     );
 
     test.each([
-        "https://media.example.com/entrant/poster.jpg",
+        ENTRANT_IMAGE_URL,
+        "https://media.example.com/organiser/deleted.jpg",
         "https://other.example.com/organiser/poster.jpg",
     ])("the poster cannot be %s", async (posterUrl) => {
         await assertFails(editAs("organiser", { posterUrl }));

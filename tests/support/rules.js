@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import path from "node:path";
 import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
-import { buildInitialAccount, buildInitialProfile } from "@spinward/domain";
+import { buildInitialAccount, buildInitialProfile, getImageId } from "@spinward/domain";
 import { doc, setLogLevel, Timestamp, writeBatch } from "firebase/firestore";
 import { LOOPBACK_HOST, ports } from "../../dev/environment.js";
 
@@ -19,10 +19,14 @@ export function buildPlayerDocuments(userId, { profile, account } = {}) {
         },
         [`users/${userId}/private/account`]: {
             ...buildInitialAccount({ email, authMethods: ["password"], inviteCode: "ABCDEFG" }),
-            mediaUrlPrefix: `https://media.example.com/${userId}/`,
             ...account,
         },
     };
+}
+
+/** Returns the records of the images at `urls`, keyed by path, for `writeDocuments`. */
+export function buildImageDocuments(ownerId, urls, status = "stored") {
+    return Object.fromEntries(urls.map((url) => [`images/${getImageId(url)}`, { ownerId, url, status }]));
 }
 
 /** Loads firestore.rules into a project of this test file's own, which is emptied after each test. */
