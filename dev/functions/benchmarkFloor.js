@@ -1,6 +1,6 @@
+import { REGION } from "@spinward/domain";
 import { getFirestore } from "firebase-admin/firestore";
 import { onCall } from "firebase-functions/https";
-import { REGION } from "../../functions/src/core/region.js";
 
 /** The least that a writing callable does: one transaction on one document. Benchmarks compare with it. */
 export const benchmarkFloor = onCall({ region: REGION }, () =>

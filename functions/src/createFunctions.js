@@ -1,9 +1,8 @@
-import { emptyRequestSchema } from "@spinward/domain";
+import { emptyRequestSchema, REGION } from "@spinward/domain";
 import { onSchedule } from "firebase-functions/scheduler";
 
 import { AREAS } from "./areas.js";
 import { defineCallable } from "./core/defineCallable.js";
-import { REGION } from "./core/region.js";
 import { runScheduledCleanup } from "./runScheduledCleanup.js";
 
 /** Builds every deployed function, by name, on the given services. The entry point initialises the Admin SDK. */

@@ -1,9 +1,8 @@
+import { REGION } from "@spinward/domain";
 import { initializeApp } from "firebase/app";
 import { getReactNativePersistence, inMemoryPersistence, initializeAuth } from "firebase/auth";
 import { getFirestore } from "firebase/firestore";
 import { getFunctions } from "firebase/functions";
-
-const FUNCTIONS_REGION = "asia-east1";
 
 /** Makes Auth keep its session in the keychain. */
 export function createKeychainPersistence(keychain) {
@@ -20,10 +19,10 @@ export function createFirebaseClient({ options, authPersistence }) {
     return {
         auth: initializeAuth(app, { persistence: authPersistence }),
         firestore: getFirestore(app),
-        functions: getFunctions(app, FUNCTIONS_REGION),
+        functions: getFunctions(app, REGION),
         signInClient: {
             auth: initializeAuth(signInApp, { persistence: inMemoryPersistence }),
-            functions: getFunctions(signInApp, FUNCTIONS_REGION),
+            functions: getFunctions(signInApp, REGION),
         },
     };
 }

@@ -1,3 +1,4 @@
+import { REGION } from "@spinward/domain";
 import { deleteApp, initializeApp } from "firebase/app";
 import { connectAuthEmulator, getAuth, signInWithEmailAndPassword } from "firebase/auth";
 import { connectFirestoreEmulator, getFirestore } from "firebase/firestore";
@@ -6,7 +7,6 @@ import { connectFunctionsEmulator, getFunctions } from "firebase/functions";
 import { FIREBASE_OPTIONS } from "../../dev/devConfig.js";
 import { LOOPBACK_HOST, ports } from "../../dev/environment.js";
 import { createPlayer } from "../../dev/seed/createPlayer.js";
-import { REGION } from "../../functions/src/core/region.js";
 import { deleteOwnedDocument } from "../../src/data/core/ownedWrites.js";
 import { publishPost } from "../../src/data/postWrites.js";
 import { callOverHttp } from "../support/callOverHttp.js";

@@ -1,6 +1,6 @@
+import { REGION } from "@spinward/domain";
 import { LOOPBACK_HOST, ports } from "../../dev/environment.js";
 import { PROJECT_ID } from "../../dev/ports.js";
-import { REGION } from "../../functions/src/core/region.js";
 
 const SIGN_IN_URL = `http://${LOOPBACK_HOST}:${ports.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=emulator`;
 

@@ -6,5 +6,6 @@ export * from "./finishes.js";
 export * from "./identifiers.js";
 export * from "./numbers.js";
 export * from "./profile.js";
+export * from "./region.js";
 export * from "./text.js";
 export * from "./titles.js";

@@ -1,8 +1,12 @@
-import { bracketPasswordRequestSchema, createBracketSchema, updatePlayerNamesSchema } from "@spinward/domain";
+import {
+    bracketPasswordRequestSchema,
+    createBracketSchema,
+    REGION,
+    updatePlayerNamesSchema,
+} from "@spinward/domain";
 import { onDocumentDeleted } from "firebase-functions/firestore";
 
 import { defineCallable } from "../core/defineCallable.js";
-import { REGION } from "../core/region.js";
 import { createBracket } from "./createBracket.js";
 import { deleteBracketContent, eraseUserData } from "./deletion.js";
 import { changeBracketPassword, unlockBracket } from "./editAccess.js";

@@ -1,6 +1,6 @@
+import { REGION } from "@spinward/domain";
 import { onDocumentWritten } from "firebase-functions/firestore";
 
-import { REGION } from "../core/region.js";
 import { defineAcceptChallenge, defineWithdrawFromChallenge } from "./acceptance.js";
 import { eraseUserChallenges, expireChallenges } from "./cleanup.js";
 import { handleChallengeWrite } from "./handleChallengeWrite.js";

@@ -1,6 +1,6 @@
+import { REGION } from "@spinward/domain";
 import { onDocumentDeleted, onDocumentWritten } from "firebase-functions/firestore";
 
-import { REGION } from "../core/region.js";
 import { deleteComments, eraseUserComments } from "./deletion.js";
 import { handleCommentWrite } from "./handleCommentWrite.js";
 

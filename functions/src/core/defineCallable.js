@@ -1,10 +1,9 @@
-import { parseSnapshot } from "@spinward/domain";
+import { parseSnapshot, REGION } from "@spinward/domain";
 import { HttpsError, onCall } from "firebase-functions/https";
 import * as logger from "firebase-functions/logger";
 
 import { getAccountReference } from "./references.js";
 import { createProfileRequiredRefusal, createRefusal } from "./refusals.js";
-import { REGION } from "./region.js";
 
 function parseRequestData(schema, requestData) {
     const result = schema.safeParse(requestData ?? {});

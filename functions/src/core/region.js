@@ -1,2 +1,1 @@
-/** Taiwan. Every function runs beside the database. */
-export const REGION = "asia-east1";
+export { REGION } from "@spinward/domain";

@@ -1,8 +1,7 @@
-import { imageUrlSchema, removeImageRequestSchema, uploadImageRequestSchema } from "@spinward/domain";
+import { imageUrlSchema, REGION, removeImageRequestSchema, uploadImageRequestSchema } from "@spinward/domain";
 import { onDocumentWritten } from "firebase-functions/firestore";
 
 import { defineCallable } from "../core/defineCallable.js";
-import { REGION } from "../core/region.js";
 import { deleteAbandonedImages, deleteImageIfUnused, deleteUserImages } from "./deleteImages.js";
 import { assertOwnImageUrl } from "./imageRecords.js";
 import { storeImage } from "./storeImage.js";

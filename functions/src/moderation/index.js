@@ -1,8 +1,8 @@
+import { REGION } from "@spinward/domain";
 import { FieldValue } from "firebase-admin/firestore";
 import { onDocumentUpdated } from "firebase-functions/firestore";
 
 import { deleteQueryResults } from "../core/deleteQueryResults.js";
-import { REGION } from "../core/region.js";
 import { hideAbusiveContent, revertAbusiveEdit } from "./contentFilter.js";
 import { defineLiftSuspension, defineResolveReport } from "./decisions.js";
 import { defineListModerationQueue } from "./listModerationQueue.js";

@@ -1,7 +1,7 @@
+import { REGION } from "@spinward/domain";
 import { getRequestListener } from "@hono/node-server";
 import { onRequest } from "firebase-functions/https";
 
-import { REGION } from "../core/region.js";
 import { createPagesApp } from "./createPagesApp.js";
 
 export const pagesArea = {

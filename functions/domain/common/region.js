@@ -1,0 +1,2 @@
+/** Taiwan. Every function runs beside the database. */
+export const REGION = "asia-east1";
