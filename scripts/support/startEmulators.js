@@ -56,6 +56,12 @@ async function createEnvironment() {
     };
 }
 
+/** The CLI starts Java in a process group of its own, so the Firestore emulator outlives a CLI that is killed. */
+async function stopFirestoreEmulator() {
+    // The connection is refused when the CLI has stopped the emulator.
+    await fetch(`http://${LOOPBACK_HOST}:${ports.firestore}/shutdown`, { method: "POST" }).catch(() => {});
+}
+
 function waitUntilReady(emulatorProcess) {
     return new Promise((resolve) => {
         createInterface({ input: emulatorProcess.all }).on("line", (line) => {
@@ -84,6 +90,7 @@ export async function startEmulators({ isParallel = false } = {}) {
     const mediaServer = await startMediaServer({ host: bindHost, port: ports.media });
     registerCleanup(() => mediaServer.close());
 
+    registerCleanup(stopFirestoreEmulator);
     const emulatorProcess = startProcess(
         "firebase",
         [

@@ -4,6 +4,14 @@ import { registerCleanup } from "./runCommand.js";
 
 const SHUTDOWN_TIMEOUT_MILLISECONDS = 20_000;
 
+function killProcessGroup(groupId) {
+    try {
+        process.kill(-groupId, "SIGKILL");
+    } catch {
+        // The group is empty after an orderly exit.
+    }
+}
+
 /**
  * Starts a child process that the command stops when it ends. The result never rejects.
  * The child gets its own process group, so Ctrl-C reaches it once, through the clean-up task:
@@ -18,6 +26,8 @@ export function startProcess(command, commandArguments, options) {
         stdin: "ignore",
         ...options,
     });
+    // A child that crashes or is killed leaves its own children, such as the Functions runtime, in its group.
+    subprocess.once("exit", () => killProcessGroup(subprocess.pid));
     registerCleanup(async () => {
         subprocess.kill("SIGINT");
         const timer = setTimeout(() => subprocess.kill("SIGKILL"), SHUTDOWN_TIMEOUT_MILLISECONDS);
