@@ -4,8 +4,7 @@ import { HOUR_MS, parseSnapshot } from "@spinward/domain";
 import { getFirestore, Timestamp } from "firebase-admin/firestore";
 
 import { consumeRateLimit } from "../core/rateLimits.js";
-import { getAccountReference } from "../core/references.js";
-import { createProfileRequiredRefusal } from "../core/refusals.js";
+import { readAccountWithDocuments } from "../core/readAccount.js";
 import { assertOrganiser } from "../tournaments/assertions.js";
 import { getTournamentReference } from "../tournaments/references.js";
 import { derivePasswordHash } from "./passwordHash.js";
@@ -30,10 +29,7 @@ export async function createBracket({ data, userId, now }) {
 
     await getFirestore().runTransaction(async (transaction) => {
         const bracketReference = getBracketReference(shareSlug);
-        const [bracket, account] = await transaction.getAll(bracketReference, getAccountReference(userId));
-        if (!account.exists) {
-            throw createProfileRequiredRefusal();
-        }
+        const [, bracket] = await readAccountWithDocuments(transaction, userId, bracketReference);
         if (bracket.exists) {
             return;
         }

@@ -1,9 +1,8 @@
 import { getFirestore } from "firebase-admin/firestore";
 
 import { deleteQueryResults } from "../core/deleteQueryResults.js";
+import { updateQueryResults } from "../core/updateQueryResults.js";
 import { getEditGrantsCollection, getPasswordReference, getResultsCollection } from "./references.js";
-
-const BATCH_SIZE = 400;
 
 /** Deletes a bracket's results, password hash and grants. */
 export async function deleteBracketContent(shareSlug) {
@@ -12,17 +11,6 @@ export async function deleteBracketContent(shareSlug) {
         deleteQueryResults(getEditGrantsCollection().where("bracketId", "==", shareSlug)),
         getPasswordReference(shareSlug).delete(),
     ]);
-}
-
-async function removeResultAuthor(userId) {
-    const query = getFirestore().collectionGroup("results").where("authorId", "==", userId);
-    let snapshot;
-    do {
-        snapshot = await query.select().limit(BATCH_SIZE).get();
-        const batch = getFirestore().batch();
-        snapshot.docs.forEach((result) => batch.update(result.ref, { authorId: null }));
-        await batch.commit();
-    } while (snapshot.size === BATCH_SIZE);
 }
 
 /** Deletes the user's brackets and grants. Results in other users' brackets stay, without an author. */
@@ -37,5 +25,7 @@ export async function eraseUserData(userId) {
         await bracket.ref.delete();
     }
     await deleteQueryResults(getEditGrantsCollection().where("userId", "==", userId));
-    await removeResultAuthor(userId);
+    await updateQueryResults(getFirestore().collectionGroup("results").where("authorId", "==", userId), {
+        authorId: null,
+    });
 }

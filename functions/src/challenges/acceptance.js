@@ -10,8 +10,9 @@ import { getFirestore } from "firebase-admin/firestore";
 import { defineCallable } from "../core/defineCallable.js";
 import { consumeRateLimit } from "../core/rateLimits.js";
 import { createRefusal } from "../core/refusals.js";
-import { getChallengeReference, getMatchReference } from "../matches/documents.js";
+import { getMatchReference } from "../matches/documents.js";
 import { getBlockReference } from "../moderation/references.js";
+import { getChallengeReference } from "./references.js";
 
 // Each accept notifies the author, so accepting and withdrawing in a loop must end.
 const ACCEPT_LIMIT = { name: "accept", maxCount: 20, windowMs: 10 * MINUTE_MS };

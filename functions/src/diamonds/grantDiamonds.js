@@ -2,8 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import { getFirestore } from "firebase-admin/firestore";
 
-import { appendLedgerEntry } from "./ledger.js";
 import { readAccount } from "../core/readAccount.js";
+import { appendLedgerEntry } from "./ledger.js";
 
 /** Credits an operator's grant: a `purchase` entry without a store transaction. Returns the new balance. */
 export function grantDiamonds({ userId, diamondCount, now }) {

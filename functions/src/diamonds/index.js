@@ -2,6 +2,7 @@ import { receiptSchema } from "@spinward/domain";
 
 import { defineCallable } from "../core/defineCallable.js";
 import { deleteQueryResults } from "../core/deleteQueryResults.js";
+import { updateQueryResults } from "../core/updateQueryResults.js";
 import { getLedgerCollection } from "./ledger.js";
 import { redeemReceipt } from "./redeemReceipt.js";
 import { refundExpiredCharges } from "./refundDiamonds.js";
@@ -23,7 +24,6 @@ export const diamondsArea = {
 
     async eraseUserData(userId) {
         await deleteQueryResults(getLedgerCollection().where("userId", "==", userId));
-        const purchases = await getPurchaseCollection().where("userId", "==", userId).get();
-        await Promise.all(purchases.docs.map((purchase) => purchase.ref.update({ userId: null })));
+        await updateQueryResults(getPurchaseCollection().where("userId", "==", userId), { userId: null });
     },
 };

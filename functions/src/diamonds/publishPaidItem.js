@@ -1,8 +1,8 @@
 import { getFirestore } from "firebase-admin/firestore";
 
+import { readAccountWithDocuments } from "../core/readAccount.js";
 import { createRefusal } from "../core/refusals.js";
 import { getLedgerCollection } from "./ledger.js";
-import { readAccountWithDocuments } from "../core/readAccount.js";
 import { refundDiamonds } from "./refundDiamonds.js";
 import { spendDiamonds } from "./spendDiamonds.js";
 

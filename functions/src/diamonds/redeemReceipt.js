@@ -4,9 +4,9 @@ import { findDiamondPack, formatAccountToken, MINUTE_MS } from "@spinward/domain
 import { getFirestore, Timestamp } from "firebase-admin/firestore";
 
 import { consumeRateLimit } from "../core/rateLimits.js";
+import { readAccountWithDocuments } from "../core/readAccount.js";
 import { createRefusal } from "../core/refusals.js";
 import { appendLedgerEntry } from "./ledger.js";
-import { readAccountWithDocuments } from "../core/readAccount.js";
 import { consumePurchase, getPurchaseReference } from "./storePurchases.js";
 
 const STORE_LOOKUP_LIMIT = { name: "storeLookup", maxCount: 40, windowMs: 10 * MINUTE_MS };

@@ -1,9 +1,9 @@
 import { DIAMOND_PRICES } from "@spinward/domain";
 import { getFirestore } from "firebase-admin/firestore";
 
+import { readAccountWithDocuments } from "../core/readAccount.js";
 import { createRefusal } from "../core/refusals.js";
 import { appendLedgerEntry, getLedgerCollection } from "./ledger.js";
-import { readAccountWithDocuments } from "../core/readAccount.js";
 
 /** A refunded charge stays in the ledger, so a retry of its request takes the next attempt number. */
 async function readAccountAndCharge(transaction, userId, requestKey, attemptNumber = 1) {

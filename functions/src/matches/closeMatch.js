@@ -1,12 +1,8 @@
 import { calculateSettlement } from "@spinward/domain";
 
+import { getChallengeReference } from "../challenges/references.js";
 import { getAccountReference } from "../core/references.js";
-import {
-    getChallengeReference,
-    getPresenceReference,
-    getStandingReference,
-    readDocuments,
-} from "./documents.js";
+import { getPresenceReference, getStandingReference, readDocuments } from "./documents.js";
 
 /** Moves the stake and updates statistics and titles. Returns the outcomes by user ID. */
 function settleMatch(transaction, match, standings) {

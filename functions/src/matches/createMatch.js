@@ -8,12 +8,12 @@ import {
 } from "@spinward/domain";
 import { getFirestore } from "firebase-admin/firestore";
 
+import { getChallengeReference } from "../challenges/references.js";
 import { findUnusedCode, writeCode } from "../core/codes.js";
 import { getAccountReference } from "../core/references.js";
 import { createRefusal } from "../core/refusals.js";
 import { assertNoActiveMatch, replaceIdleMatch } from "./activeMatch.js";
 import {
-    getChallengeReference,
     getMatchesCollection,
     getMatchReference,
     getStandingReference,

@@ -23,10 +23,6 @@ export function getStandingReference({ tournamentId }, userId) {
     return tournamentId ? getEntryReference(tournamentId, userId) : getProfileReference(userId);
 }
 
-export function getChallengeReference(challengeId) {
-    return getFirestore().doc(`challenges/${challengeId}`);
-}
-
 /** Reads documents in one round trip. A null reference, a missing document and a tombstone give null. */
 export async function readDocuments(transaction, references) {
     const snapshots = (await transaction.getAll(...references.filter(Boolean))).values();

@@ -1,17 +1,12 @@
 import { addMatchGuest, expireOverdueMatch, getJoinRejectionReason, isMatchActive } from "@spinward/domain";
 import { getFirestore } from "firebase-admin/firestore";
 
+import { getChallengeReference } from "../challenges/references.js";
 import { resolveCode } from "../core/codes.js";
 import { getAccountReference, getProfileReference } from "../core/references.js";
 import { createRefusal } from "../core/refusals.js";
 import { assertNoActiveMatch, replaceIdleMatch } from "./activeMatch.js";
-import {
-    getChallengeReference,
-    getMatchReference,
-    getStandingReference,
-    readDocuments,
-    writeMatch,
-} from "./documents.js";
+import { getMatchReference, getStandingReference, readDocuments, writeMatch } from "./documents.js";
 import { getAvailableBalance, getOpenTournament } from "./eligibility.js";
 
 async function readEntry(transaction, match, userId) {

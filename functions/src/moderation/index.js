@@ -3,6 +3,7 @@ import { FieldValue } from "firebase-admin/firestore";
 import { onDocumentUpdated } from "firebase-functions/firestore";
 
 import { deleteQueryResults } from "../core/deleteQueryResults.js";
+import { updateQueryResults } from "../core/updateQueryResults.js";
 import { hideAbusiveContent, revertAbusiveEdit } from "./contentFilter.js";
 import { defineLiftSuspension, defineResolveReport } from "./decisions.js";
 import { defineListModerationQueue } from "./listModerationQueue.js";
@@ -23,13 +24,9 @@ function defineRevertTrigger(targetType) {
 async function eraseUserModerationData(userId) {
     await deleteQueryResults(getBlocksCollection(userId));
     await deleteQueryResults(getReportsCollection().where("authorId", "==", userId));
-    const filedReports = await getReportsCollection()
-        .where("reporterIds", "array-contains", userId)
-        .select()
-        .get();
-    await Promise.all(
-        filedReports.docs.map(({ ref }) => ref.update({ reporterIds: FieldValue.arrayRemove(userId) })),
-    );
+    await updateQueryResults(getReportsCollection().where("reporterIds", "array-contains", userId), {
+        reporterIds: FieldValue.arrayRemove(userId),
+    });
 }
 
 export const moderationArea = {

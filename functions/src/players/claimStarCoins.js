@@ -1,8 +1,9 @@
 import { COIN_CLAIM_AMOUNT, getNextCoinClaimTime, HOUR_MS, MINUTE_MS, parseSnapshot } from "@spinward/domain";
 import { getFirestore, Timestamp } from "firebase-admin/firestore";
 
+import { readAccountWithDocuments } from "../core/readAccount.js";
 import { getAccountReference, getProfileReference } from "../core/references.js";
-import { createProfileRequiredRefusal, createRefusal } from "../core/refusals.js";
+import { createRefusal } from "../core/refusals.js";
 
 const RETRY_WINDOW_MS = MINUTE_MS;
 
@@ -11,12 +12,9 @@ export async function claimStarCoins({ userId, now }) {
     const profileReference = getProfileReference(userId);
     const accountReference = getAccountReference(userId);
     await getFirestore().runTransaction(async (transaction) => {
-        const [profile, account] = (await transaction.getAll(profileReference, accountReference)).map(
-            parseSnapshot,
-        );
-        if (!account) {
-            throw createProfileRequiredRefusal();
-        }
+        const [account, profile] = (
+            await readAccountWithDocuments(transaction, userId, profileReference)
+        ).map(parseSnapshot);
         const { lastCoinClaimAt } = account;
         if (profile.starCoins === COIN_CLAIM_AMOUNT && now - lastCoinClaimAt < RETRY_WINDOW_MS) {
             return;

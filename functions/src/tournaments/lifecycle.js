@@ -3,8 +3,8 @@ import { getFirestore, Timestamp } from "firebase-admin/firestore";
 
 import { findUnusedCode, writeCode } from "../core/codes.js";
 import { consumeRateLimit } from "../core/rateLimits.js";
-import { publishPaidItem } from "../diamonds/publishPaidItem.js";
 import { readAccount } from "../core/readAccount.js";
+import { publishPaidItem } from "../diamonds/publishPaidItem.js";
 import { assertUsableImages } from "../media/imageRecords.js";
 import { assertDraft, assertOpen, assertOrganiser } from "./assertions.js";
 import { getTournamentReference } from "./references.js";

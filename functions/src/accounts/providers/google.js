@@ -1,6 +1,6 @@
 import { createRemoteJWKSet } from "jose";
 
-import { postForm, requestTokens, verifyIdToken, verifyNonce } from "./oauth.js";
+import { exchangeAuthorizationCode, postForm, verifyIdToken, verifyNonce } from "./oauth.js";
 
 const ISSUERS = ["https://accounts.google.com", "accounts.google.com"];
 const TOKEN_URL = "https://oauth2.googleapis.com/token";
@@ -9,24 +9,14 @@ const KEY_SET = createRemoteJWKSet(new URL("https://www.googleapis.com/oauth2/v3
 
 /** Google sign-in through a Web client. Settings: `{ clientId, clientSecret, redirectUrl }`. */
 export const googleProvider = {
-    async verifyCredential(
-        { authorizationCode, codeVerifier, nonce },
-        { clientId, clientSecret, redirectUrl },
-    ) {
-        const tokens = await requestTokens(TOKEN_URL, {
-            grant_type: "authorization_code",
-            code: authorizationCode,
-            code_verifier: codeVerifier,
-            redirect_uri: redirectUrl,
-            client_id: clientId,
-            client_secret: clientSecret,
-        });
+    async verifyCredential(credential, settings) {
+        const tokens = await exchangeAuthorizationCode(TOKEN_URL, credential, settings);
         const claims = await verifyIdToken(tokens.id_token, KEY_SET, {
             algorithm: "RS256",
             issuer: ISSUERS,
-            audience: clientId,
+            audience: settings.clientId,
         });
-        verifyNonce(claims, nonce);
+        verifyNonce(claims, credential.nonce);
         // Google issues a refresh token only with the user's first consent.
         return { subject: claims.sub, refreshToken: tokens.refresh_token ?? null };
     },

@@ -1,4 +1,10 @@
-import { postToProvider, requestTokens, verifyIdToken, verifyNonce } from "./oauth.js";
+import {
+    exchangeAuthorizationCode,
+    postToProvider,
+    requestTokens,
+    verifyIdToken,
+    verifyNonce,
+} from "./oauth.js";
 
 const ISSUER = "https://access.line.me";
 const TOKEN_URL = "https://api.line.me/oauth2/v2.1/token";
@@ -7,25 +13,16 @@ const DEAUTHORIZE_URL = "https://api.line.me/user/v1/deauthorize";
 
 /** LINE Login v2.1, web flow. Settings: `{ channelId, channelSecret, redirectUrl }`. */
 export const lineProvider = {
-    async verifyCredential(
-        { authorizationCode, codeVerifier, nonce },
-        { channelId, channelSecret, redirectUrl },
-    ) {
-        const tokens = await requestTokens(TOKEN_URL, {
-            grant_type: "authorization_code",
-            code: authorizationCode,
-            code_verifier: codeVerifier,
-            redirect_uri: redirectUrl,
-            client_id: channelId,
-            client_secret: channelSecret,
-        });
+    async verifyCredential(credential, { channelId, channelSecret, redirectUrl }) {
+        const client = { clientId: channelId, clientSecret: channelSecret, redirectUrl };
+        const tokens = await exchangeAuthorizationCode(TOKEN_URL, credential, client);
         // The web flow signs ID tokens with the channel secret, not with a key of LINE's key set.
         const claims = await verifyIdToken(tokens.id_token, new TextEncoder().encode(channelSecret), {
             algorithm: "HS256",
             issuer: ISSUER,
             audience: channelId,
         });
-        verifyNonce(claims, nonce);
+        verifyNonce(claims, credential.nonce);
         return { subject: claims.sub, refreshToken: tokens.refresh_token };
     },
 

@@ -48,6 +48,22 @@ export async function requestTokens(url, fields) {
     return (await postForm(url, fields)).json();
 }
 
+/** Exchanges a credential's PKCE authorization code for the provider's tokens. */
+export function exchangeAuthorizationCode(
+    url,
+    { authorizationCode, codeVerifier },
+    { clientId, clientSecret, redirectUrl },
+) {
+    return requestTokens(url, {
+        grant_type: "authorization_code",
+        code: authorizationCode,
+        code_verifier: codeVerifier,
+        redirect_uri: redirectUrl,
+        client_id: clientId,
+        client_secret: clientSecret,
+    });
+}
+
 /**
  * Verifies an ID token's signature, issuer, audience and expiry, and returns its claims.
  *
