@@ -1,13 +1,6 @@
-import {
-    challengeRequestSchema,
-    getAcceptRefusal,
-    getChallengeStatus,
-    MINUTE_MS,
-    parseSnapshot,
-} from "@spinward/domain";
+import { getAcceptRefusal, getChallengeStatus, MINUTE_MS, parseSnapshot } from "@spinward/domain";
 import { getFirestore } from "firebase-admin/firestore";
 
-import { defineCallable } from "../core/defineCallable.js";
 import { consumeRateLimit } from "../core/rateLimits.js";
 import { createRefusal } from "../core/refusals.js";
 import { getMatchReference } from "../matches/documents.js";
@@ -35,7 +28,7 @@ async function setAccepter(transaction, challenge, acceptedById) {
     });
 }
 
-async function acceptChallenge(transaction, { data: { challengeId }, userId, now }) {
+async function addAccepter(transaction, { data: { challengeId }, userId, now }) {
     const challenge = parseSnapshot(await transaction.get(getChallengeReference(challengeId)));
     const reason = getAcceptRefusal(challenge, userId, now);
     if (reason === "challenge-accepted" && challenge.acceptedById === userId) {
@@ -50,7 +43,7 @@ async function acceptChallenge(transaction, { data: { challengeId }, userId, now
     await setAccepter(transaction, challenge, userId);
 }
 
-async function withdrawFromChallenge(transaction, { data: { challengeId }, userId, now }) {
+async function removeAccepter(transaction, { data: { challengeId }, userId, now }) {
     const challenge = parseSnapshot(await transaction.get(getChallengeReference(challengeId)));
     if (challenge?.acceptedById !== userId) {
         return;
@@ -62,15 +55,11 @@ async function withdrawFromChallenge(transaction, { data: { challengeId }, userI
     await setAccepter(transaction, challenge, null);
 }
 
-export function defineAcceptChallenge() {
-    return defineCallable({ schema: challengeRequestSchema }, async (request) => {
-        await consumeRateLimit(request.userId, ACCEPT_LIMIT, request.now);
-        await getFirestore().runTransaction((transaction) => acceptChallenge(transaction, request));
-    });
+export async function acceptChallenge(request) {
+    await consumeRateLimit(request.userId, ACCEPT_LIMIT, request.now);
+    await getFirestore().runTransaction((transaction) => addAccepter(transaction, request));
 }
 
-export function defineWithdrawFromChallenge() {
-    return defineCallable({ schema: challengeRequestSchema, access: "profile" }, (request) =>
-        getFirestore().runTransaction((transaction) => withdrawFromChallenge(transaction, request)),
-    );
+export function withdrawFromChallenge(request) {
+    return getFirestore().runTransaction((transaction) => removeAccepter(transaction, request));
 }

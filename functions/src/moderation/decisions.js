@@ -1,12 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-import { liftSuspensionRequestSchema, parseSnapshot, resolveReportRequestSchema } from "@spinward/domain";
+import { parseSnapshot } from "@spinward/domain";
 import { getFirestore, Timestamp } from "firebase-admin/firestore";
 
 import { getAccountReference } from "../core/references.js";
 import { createRefusal } from "../core/refusals.js";
 import { sendNotification } from "../notifications/sendNotification.js";
-import { defineModeratorCallable } from "./defineModeratorCallable.js";
 import { getReportsCollection } from "./references.js";
 import { buildAuthorNotification, getTargetReference, TARGET_TYPES } from "./targets.js";
 
@@ -78,18 +77,14 @@ async function commitAndNotify(services, applyChange) {
     }
 }
 
-export function defineResolveReport(services) {
-    return defineModeratorCallable(resolveReportRequestSchema, ({ data, userId, now }) => {
-        const decision = { ...data, moderatorId: userId, decidedAt: Timestamp.fromMillis(now) };
-        return commitAndNotify(services, (transaction) => applyDecision(transaction, decision));
-    });
+export function resolveReport({ data, userId, now }, services) {
+    const decision = { ...data, moderatorId: userId, decidedAt: Timestamp.fromMillis(now) };
+    return commitAndNotify(services, (transaction) => applyDecision(transaction, decision));
 }
 
-export function defineLiftSuspension(services) {
-    return defineModeratorCallable(liftSuspensionRequestSchema, ({ data: { userId } }) =>
-        commitAndNotify(services, async (transaction) => {
-            const account = parseSnapshot(await transaction.get(getAccountReference(userId)));
-            return setSuspension(transaction, userId, account, null);
-        }),
-    );
+export function liftSuspension({ data: { userId } }, services) {
+    return commitAndNotify(services, async (transaction) => {
+        const account = parseSnapshot(await transaction.get(getAccountReference(userId)));
+        return setSuspension(transaction, userId, account, null);
+    });
 }

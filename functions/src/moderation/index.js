@@ -1,14 +1,22 @@
-import { REGION } from "@spinward/domain";
+import {
+    liftSuspensionRequestSchema,
+    listModerationQueueRequestSchema,
+    REGION,
+    resolveReportRequestSchema,
+    submitReportRequestSchema,
+} from "@spinward/domain";
 import { FieldValue } from "firebase-admin/firestore";
 import { onDocumentUpdated } from "firebase-functions/firestore";
 
+import { defineCallable } from "../core/defineCallable.js";
 import { deleteQueryResults } from "../core/deleteQueryResults.js";
 import { updateQueryResults } from "../core/updateQueryResults.js";
 import { hideAbusiveContent, revertAbusiveEdit } from "./contentFilter.js";
-import { defineLiftSuspension, defineResolveReport } from "./decisions.js";
-import { defineListModerationQueue } from "./listModerationQueue.js";
+import { liftSuspension, resolveReport } from "./decisions.js";
+import { defineModeratorCallable } from "./defineModeratorCallable.js";
+import { listModerationQueue } from "./listModerationQueue.js";
 import { getBlocksCollection, getReportsCollection } from "./references.js";
-import { defineSubmitReport } from "./submitReport.js";
+import { submitReport } from "./submitReport.js";
 import { TARGET_TYPES } from "./targets.js";
 
 function defineEditTrigger(targetType, handleEvent) {
@@ -31,10 +39,14 @@ async function eraseUserModerationData(userId) {
 
 export const moderationArea = {
     createFunctions: (services) => ({
-        submitReport: defineSubmitReport(),
-        listModerationQueue: defineListModerationQueue(),
-        resolveReport: defineResolveReport(services),
-        liftSuspension: defineLiftSuspension(services),
+        submitReport: defineCallable({ schema: submitReportRequestSchema }, submitReport),
+        listModerationQueue: defineModeratorCallable(listModerationQueueRequestSchema, listModerationQueue),
+        resolveReport: defineModeratorCallable(resolveReportRequestSchema, (request) =>
+            resolveReport(request, services),
+        ),
+        liftSuspension: defineModeratorCallable(liftSuspensionRequestSchema, (request) =>
+            liftSuspension(request, services),
+        ),
         filterPostEdit: defineEditTrigger("post", (event) =>
             hideAbusiveContent(services, { targetType: "post", targetId: event.params.targetId }, event),
         ),

@@ -1,8 +1,7 @@
-import { listModerationQueueRequestSchema, parseSnapshot } from "@spinward/domain";
+import { parseSnapshot } from "@spinward/domain";
 import { FieldPath, getFirestore, Timestamp } from "firebase-admin/firestore";
 
 import { getAccountReference } from "../core/references.js";
-import { defineModeratorCallable } from "./defineModeratorCallable.js";
 import { getReportsCollection } from "./references.js";
 
 const PAGE_SIZE = 20;
@@ -41,10 +40,8 @@ async function listSuspensions(cursor) {
     }));
 }
 
-export function defineListModerationQueue() {
-    return defineModeratorCallable(listModerationQueueRequestSchema, async ({ data: { view, cursor } }) => {
-        const rows = await (view === "suspended" ? listSuspensions(cursor) : listReports(view, cursor));
-        const lastRow = rows[PAGE_SIZE - 1];
-        return { rows, nextCursor: lastRow ? { time: lastRow.time, id: lastRow.id } : null };
-    });
+export async function listModerationQueue({ data: { view, cursor } }) {
+    const rows = await (view === "suspended" ? listSuspensions(cursor) : listReports(view, cursor));
+    const lastRow = rows[PAGE_SIZE - 1];
+    return { rows, nextCursor: lastRow ? { time: lastRow.time, id: lastRow.id } : null };
 }

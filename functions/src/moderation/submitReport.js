@@ -1,7 +1,6 @@
-import { HOUR_MS, parseSnapshot, submitReportRequestSchema } from "@spinward/domain";
+import { HOUR_MS, parseSnapshot } from "@spinward/domain";
 import { FieldValue, getFirestore, Timestamp } from "firebase-admin/firestore";
 
-import { defineCallable } from "../core/defineCallable.js";
 import { consumeRateLimit } from "../core/rateLimits.js";
 import { createRefusal } from "../core/refusals.js";
 import { buildEvidence, getReportReference, getTargetReference } from "./targets.js";
@@ -46,9 +45,7 @@ export function fileReport({ userId, reason, now, ...target }) {
     });
 }
 
-export function defineSubmitReport() {
-    return defineCallable({ schema: submitReportRequestSchema }, async ({ data, userId, now }) => {
-        await consumeRateLimit(userId, REPORT_LIMIT, now);
-        await fileReport({ ...data, userId, now });
-    });
+export async function submitReport({ data, userId, now }) {
+    await consumeRateLimit(userId, REPORT_LIMIT, now);
+    await fileReport({ ...data, userId, now });
 }
