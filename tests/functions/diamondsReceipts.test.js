@@ -24,7 +24,7 @@ const { callAs, services } = createBackend({
     receiptValidator: createReceiptValidator(() => settings, endpoints),
 });
 
-function redeem(receipt, player = buyer) {
+function redeemReceipt(receipt, player = buyer) {
     return callAs(player, "redeemReceipt", receipt);
 }
 
@@ -51,7 +51,7 @@ describe("App Store", () => {
     test("a purchase credits its pack through the ledger", async () => {
         const receipt = await appStore.addPurchase();
 
-        expect(await redeem(receipt)).toMatchObject({ diamondCount: 10 });
+        expect(await redeemReceipt(receipt)).toMatchObject({ diamondCount: 10 });
         expect(await readLedger(buyer)).toMatchObject([
             { delta: 10, reason: "purchase", storeTransactionId: receipt.storeTransactionId },
         ]);
@@ -59,7 +59,7 @@ describe("App Store", () => {
     });
 
     test("the quantity multiplies the pack", async () => {
-        await redeem(await appStore.addPurchase({ quantity: 3 }));
+        await redeemReceipt(await appStore.addPurchase({ quantity: 3 }));
 
         await expectDiamondBalance(buyer, 30);
     });
@@ -71,7 +71,7 @@ describe("App Store", () => {
         appStore.forcedStatuses.Production = productionStatus;
         const receipt = await appStore.addPurchase({ environment: "Sandbox" });
 
-        await redeem(receipt);
+        await redeemReceipt(receipt);
 
         expect((await getPurchaseReference(receipt).get()).data()).toMatchObject({
             diamondCount: 10,
@@ -85,7 +85,7 @@ describe("App Store", () => {
         ["that is not a consumable", { type: "Non-Consumable" }, "receipt-invalid"],
         ["that was refunded", { revocationDate: 1 }, "receipt-revoked"],
     ])("a transaction %s credits nothing", async (_description, fields, expectedReason) => {
-        await expectRefusal(redeem(await appStore.addPurchase(fields)), expectedReason);
+        await expectRefusal(redeemReceipt(await appStore.addPurchase(fields)), expectedReason);
         await expectDiamondBalance(buyer, 0);
     });
 
@@ -93,7 +93,7 @@ describe("App Store", () => {
         "the unknown transaction %s is invalid",
         async (storeTransactionId) => {
             await expectRefusal(
-                redeem({ store: "appStore", productId: "diamonds_10", storeTransactionId }),
+                redeemReceipt({ store: "appStore", productId: "diamonds_10", storeTransactionId }),
                 "receipt-invalid",
             );
         },
@@ -101,10 +101,10 @@ describe("App Store", () => {
 
     test("a credited transaction does not credit again under an ID with a leading zero", async () => {
         const receipt = await appStore.addPurchase();
-        await redeem(receipt);
+        await redeemReceipt(receipt);
 
         await expectRefusal(
-            redeem({ ...receipt, storeTransactionId: `0${receipt.storeTransactionId}` }),
+            redeemReceipt({ ...receipt, storeTransactionId: `0${receipt.storeTransactionId}` }),
             "receipt-invalid",
         );
     });
@@ -151,17 +151,17 @@ describe("App Store", () => {
     ])("a response with %s credits nothing", async (_description, buildOptions, expectedMessage) => {
         const receipt = await appStore.addPurchase(buildOptions(appStore.root));
 
-        await expect(redeem(receipt)).rejects.toThrow(expectedMessage);
+        await expect(redeemReceipt(receipt)).rejects.toThrow(expectedMessage);
         await expectDiamondBalance(buyer, 0);
     });
 
     test.each([429, 500])("a receipt is credited on the retry after status %i", async (status) => {
         const receipt = await appStore.addPurchase();
         appStore.forcedStatuses.Production = status;
-        await expectRefusal(redeem(receipt), "store-unreachable");
+        await expectRefusal(redeemReceipt(receipt), "store-unreachable");
 
         appStore.forcedStatuses.Production = null;
-        await redeem(receipt);
+        await redeemReceipt(receipt);
 
         await expectDiamondBalance(buyer, 10);
     });
@@ -171,14 +171,14 @@ describe("App Store", () => {
         closedStore.close();
         endpoints.appStore = closedStore.endpoints;
 
-        await expectRefusal(redeem(await appStore.addPurchase()), "store-unreachable");
+        await expectRefusal(redeemReceipt(await appStore.addPurchase()), "store-unreachable");
     });
 
     test("a key that Apple rejects makes the store unavailable, not the receipt invalid", async () => {
         const { privateKey } = generateKeyPairSync("ec", { namedCurve: "P-256" });
         settings.appStore.privateKey = privateKey.export({ type: "pkcs8", format: "pem" });
 
-        await expectRefusal(redeem(await appStore.addPurchase()), "store-unavailable");
+        await expectRefusal(redeemReceipt(await appStore.addPurchase()), "store-unavailable");
     });
 
     test("a purchase with an account token is credited only to that account", async () => {
@@ -186,8 +186,8 @@ describe("App Store", () => {
             appAccountToken: deriveAccountToken(buyer).toUpperCase(),
         });
 
-        await expectRefusal(redeem(receipt, await createPlayer()), "receipt-used");
-        expect(await redeem(receipt)).toMatchObject({ diamondCount: 10 });
+        await expectRefusal(redeemReceipt(receipt, await createPlayer()), "receipt-used");
+        expect(await redeemReceipt(receipt)).toMatchObject({ diamondCount: 10 });
     });
 });
 
@@ -197,7 +197,7 @@ describe("Google Play", () => {
             obfuscatedExternalAccountId: deriveAccountToken(buyer),
         });
 
-        await redeem(receipt);
+        await redeemReceipt(receipt);
 
         await expectDiamondBalance(buyer, 30);
         expect(purchase.consumptionState).toBe(1);
@@ -205,12 +205,12 @@ describe("Google Play", () => {
 
     test("a pending purchase is neither credited nor consumed until it is paid", async () => {
         const { receipt, purchase } = googlePlay.addPurchase({ purchaseState: 2 });
-        await expectRefusal(redeem(receipt), "purchase-pending");
+        await expectRefusal(redeemReceipt(receipt), "purchase-pending");
         await expectDiamondBalance(buyer, 0);
         expect(purchase.consumptionState).toBe(0);
 
         purchase.purchaseState = 0;
-        await redeem(receipt);
+        await redeemReceipt(receipt);
 
         await expectDiamondBalance(buyer, 30);
     });
@@ -220,7 +220,7 @@ describe("Google Play", () => {
         ["another product", { productId: "diamonds_10" }, "receipt-invalid"],
         ["another account's purchase", { obfuscatedExternalAccountId: "other" }, "receipt-used"],
     ])("%s credits nothing", async (_description, fields, expectedReason) => {
-        await expectRefusal(redeem(googlePlay.addPurchase(fields).receipt), expectedReason);
+        await expectRefusal(redeemReceipt(googlePlay.addPurchase(fields).receipt), expectedReason);
         await expectDiamondBalance(buyer, 0);
     });
 
@@ -232,19 +232,19 @@ describe("Google Play", () => {
     ])("status %i is reported as %s", async (status, expectedReason) => {
         googlePlay.forcedStatuses.get = status;
 
-        await expectRefusal(redeem(googlePlay.addPurchase().receipt), expectedReason);
+        await expectRefusal(redeemReceipt(googlePlay.addPurchase().receipt), expectedReason);
     });
 
     test("a service account that Google rejects makes the store unavailable", async () => {
         settings.googlePlay.clientEmail = "other@spinward.example";
 
-        await expectRefusal(redeem(googlePlay.addPurchase().receipt), "store-unavailable");
+        await expectRefusal(redeemReceipt(googlePlay.addPurchase().receipt), "store-unavailable");
     });
 
     test("the clean-up consumes a purchase whose first consumption failed", async () => {
         const { receipt, purchase } = googlePlay.addPurchase();
         googlePlay.forcedStatuses.consume = 503;
-        await redeem(receipt);
+        await redeemReceipt(receipt);
         expect(purchase.consumptionState).toBe(0);
 
         googlePlay.forcedStatuses.consume = null;
@@ -257,7 +257,7 @@ describe("Google Play", () => {
     test("the clean-up stops retrying after Google's three-day deadline", async () => {
         const { receipt } = googlePlay.addPurchase();
         googlePlay.forcedStatuses.consume = 503;
-        await redeem(receipt);
+        await redeemReceipt(receipt);
 
         await diamondsArea.runCleanup(Date.now() + 4 * DAY_MS, services);
 
@@ -268,42 +268,42 @@ describe("Google Play", () => {
 describe("either store", () => {
     test("a replayed receipt succeeds again and credits once", async () => {
         const receipt = await appStore.addPurchase();
-        await redeem(receipt);
+        await redeemReceipt(receipt);
 
-        expect(await redeem(receipt)).toMatchObject({ diamondCount: 10 });
+        expect(await redeemReceipt(receipt)).toMatchObject({ diamondCount: 10 });
         await expectDiamondBalance(buyer, 10);
     });
 
     test("a receipt sent twice at once credits once", async () => {
         const { receipt } = googlePlay.addPurchase();
 
-        await Promise.all([redeem(receipt), redeem(receipt)]);
+        await Promise.all([redeemReceipt(receipt), redeemReceipt(receipt)]);
 
         await expectDiamondBalance(buyer, 30);
     });
 
     test("a receipt that one account redeemed is refused to another", async () => {
         const receipt = await appStore.addPurchase();
-        await redeem(receipt);
+        await redeemReceipt(receipt);
 
-        await expectRefusal(redeem(receipt, await createPlayer()), "receipt-used");
+        await expectRefusal(redeemReceipt(receipt, await createPlayer()), "receipt-used");
     });
 
     test("erasing an account removes its ledger and keeps its purchase IDs against replay", async () => {
         const receipt = await appStore.addPurchase();
-        await redeem(receipt);
+        await redeemReceipt(receipt);
 
         await diamondsArea.eraseUserData(buyer.userId);
 
         expect(await readLedger(buyer)).toEqual([]);
         expect((await getPurchaseReference(receipt).get()).get("userId")).toBeNull();
-        await expectRefusal(redeem(receipt, await createPlayer()), "receipt-used");
+        await expectRefusal(redeemReceipt(receipt, await createPlayer()), "receipt-used");
     });
 
     test("a suspended buyer is credited", async () => {
         await updateDocument(`users/${buyer.userId}/private/account`, { suspendedAt: Timestamp.now() });
 
-        await redeem(await appStore.addPurchase());
+        await redeemReceipt(await appStore.addPurchase());
 
         await expectDiamondBalance(buyer, 10);
     });
@@ -312,14 +312,14 @@ describe("either store", () => {
         settings[store].privateKey = "";
 
         await expectRefusal(
-            redeem({ store, productId: "diamonds_10", storeTransactionId: "1" }),
+            redeemReceipt({ store, productId: "diamonds_10", storeTransactionId: "1" }),
             "store-unavailable",
         );
     });
 
     test("a product outside the catalogue is refused", async () => {
         await expectRefusal(
-            redeem({ ...(await appStore.addPurchase()), productId: "diamonds_9999" }),
+            redeemReceipt({ ...(await appStore.addPurchase()), productId: "diamonds_9999" }),
             "product-unknown",
         );
     });

@@ -17,7 +17,7 @@ const TAGS = {
 };
 const OIDS = { commonName: "2.5.4.3", basicConstraints: "2.5.29.19", ecdsaWithSha256: "1.2.840.10045.4.3.2" };
 
-function encode(tagName, ...parts) {
+function encodeElement(tagName, ...parts) {
     const content = Buffer.concat(parts.map((part) => Buffer.from(part)));
     const { length } = content;
     const longForm = length < 0x100 ? [0x81, length] : [0x82, length >> 8, length & 0xff];
@@ -31,45 +31,49 @@ function encodeBase128(value, isLastByte = true) {
 
 function encodeObjectId(objectId) {
     const [first, second, ...rest] = objectId.split(".").map(Number);
-    return encode("objectId", ...[40 * first + second, ...rest].map((value) => encodeBase128(value)));
+    return encodeElement("objectId", ...[40 * first + second, ...rest].map((value) => encodeBase128(value)));
 }
 
 function encodeName(name) {
-    const attribute = encode("sequence", encodeObjectId(OIDS.commonName), encode("utf8String", name));
-    return encode("sequence", encode("set", attribute));
+    const attribute = encodeElement(
+        "sequence",
+        encodeObjectId(OIDS.commonName),
+        encodeElement("utf8String", name),
+    );
+    return encodeElement("sequence", encodeElement("set", attribute));
 }
 
 function encodeExtension(objectId, value) {
-    return encode("sequence", encodeObjectId(objectId), encode("octetString", value));
+    return encodeElement("sequence", encodeObjectId(objectId), encodeElement("octetString", value));
 }
 
 /** Issues a P-256 certificate, self-signed without `issuer`. `markerOid` adds an empty extension. */
 export function issueCertificate({ name, issuer, isAuthority = false, markerOid, lastYear = 2099 }) {
     const { publicKey, privateKey } = generateKeyPairSync("ec", { namedCurve: "P-256" });
-    const algorithm = encode("sequence", encodeObjectId(OIDS.ecdsaWithSha256));
-    const constraints = encode("sequence", isAuthority ? encode("boolean", [0xff]) : []);
-    const extensions = encode(
+    const algorithm = encodeElement("sequence", encodeObjectId(OIDS.ecdsaWithSha256));
+    const constraints = encodeElement("sequence", isAuthority ? encodeElement("boolean", [0xff]) : []);
+    const extensions = encodeElement(
         "sequence",
         encodeExtension(OIDS.basicConstraints, constraints),
-        markerOid ? encodeExtension(markerOid, encode("null")) : [],
+        markerOid ? encodeExtension(markerOid, encodeElement("null")) : [],
     );
     const validity = ["20000101000000Z", `${lastYear}1231000000Z`].map((time) =>
-        encode("generalizedTime", time),
+        encodeElement("generalizedTime", time),
     );
-    const body = encode(
+    const body = encodeElement(
         "sequence",
-        encode("version", encode("integer", [2])),
-        encode("integer", [1]),
+        encodeElement("version", encodeElement("integer", [2])),
+        encodeElement("integer", [1]),
         algorithm,
         encodeName(issuer?.name ?? name),
-        encode("sequence", ...validity),
+        encodeElement("sequence", ...validity),
         encodeName(name),
         publicKey.export({ type: "spki", format: "der" }),
-        encode("extensions", extensions),
+        encodeElement("extensions", extensions),
     );
     const signature = sign("sha256", body, issuer?.privateKey ?? privateKey);
     const certificate = new X509Certificate(
-        encode("sequence", body, algorithm, encode("bitString", [0], signature)),
+        encodeElement("sequence", body, algorithm, encodeElement("bitString", [0], signature)),
     );
     return { name, privateKey, certificate };
 }
