@@ -1,13 +1,22 @@
+import {
+    liftSuspensionRequestSchema,
+    listModerationQueueRequestSchema,
+    REGION,
+    resolveReportRequestSchema,
+    submitReportRequestSchema,
+} from "@spinward/domain";
 import { FieldValue } from "firebase-admin/firestore";
 import { onDocumentUpdated } from "firebase-functions/firestore";
 
+import { defineCallable } from "../core/defineCallable.js";
 import { deleteQueryResults } from "../core/deleteQueryResults.js";
-import { REGION } from "../core/region.js";
+import { updateQueryResults } from "../core/updateQueryResults.js";
 import { hideAbusiveContent, revertAbusiveEdit } from "./contentFilter.js";
-import { defineLiftSuspension, defineResolveReport } from "./decisions.js";
-import { defineListModerationQueue } from "./listModerationQueue.js";
+import { liftSuspension, resolveReport } from "./decisions.js";
+import { defineModeratorCallable } from "./defineModeratorCallable.js";
+import { listModerationQueue } from "./listModerationQueue.js";
 import { getBlocksCollection, getReportsCollection } from "./references.js";
-import { defineSubmitReport } from "./submitReport.js";
+import { submitReport } from "./submitReport.js";
 import { TARGET_TYPES } from "./targets.js";
 
 function defineEditTrigger(targetType, handleEvent) {
@@ -23,21 +32,21 @@ function defineRevertTrigger(targetType) {
 async function eraseUserModerationData(userId) {
     await deleteQueryResults(getBlocksCollection(userId));
     await deleteQueryResults(getReportsCollection().where("authorId", "==", userId));
-    const filedReports = await getReportsCollection()
-        .where("reporterIds", "array-contains", userId)
-        .select()
-        .get();
-    await Promise.all(
-        filedReports.docs.map(({ ref }) => ref.update({ reporterIds: FieldValue.arrayRemove(userId) })),
-    );
+    await updateQueryResults(getReportsCollection().where("reporterIds", "array-contains", userId), {
+        reporterIds: FieldValue.arrayRemove(userId),
+    });
 }
 
 export const moderationArea = {
     createFunctions: (services) => ({
-        submitReport: defineSubmitReport(),
-        listModerationQueue: defineListModerationQueue(),
-        resolveReport: defineResolveReport(services),
-        liftSuspension: defineLiftSuspension(services),
+        submitReport: defineCallable({ schema: submitReportRequestSchema }, submitReport),
+        listModerationQueue: defineModeratorCallable(listModerationQueueRequestSchema, listModerationQueue),
+        resolveReport: defineModeratorCallable(resolveReportRequestSchema, (request) =>
+            resolveReport(request, services),
+        ),
+        liftSuspension: defineModeratorCallable(liftSuspensionRequestSchema, (request) =>
+            liftSuspension(request, services),
+        ),
         filterPostEdit: defineEditTrigger("post", (event) =>
             hideAbusiveContent(services, { targetType: "post", targetId: event.params.targetId }, event),
         ),
