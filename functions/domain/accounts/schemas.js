@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { citySchema } from "../common/cities.js";
 import { codeSchema, normalizeCode } from "../common/codes.js";
@@ -13,17 +13,19 @@ const PASSWORD_MAX_LENGTH = 128;
 const EMAIL_MAX_LENGTH = 254;
 const PROVIDER_TEXT_MAX_LENGTH = 8192;
 
+// HTML's rule for an email field, with at least one dot in the domain.
+const EMAIL_PATTERN =
+    /^[\w.!#$%&'*+/=?^`{|}~-]+@(?:[a-z\d](?:[a-z\d-]{0,61}[a-z\d])?\.)+[a-z\d](?:[a-z\d-]{0,61}[a-z\d])?$/;
+
 const emailSchema = z
-    .string("email-required")
-    .overwrite((text) => text.normalize("NFKC").trim().toLowerCase())
-    .min(1, { error: "email-required", abort: true })
-    .max(EMAIL_MAX_LENGTH, { error: "email-invalid", abort: true })
-    .regex(z.regexes.html5Email, { error: "email-invalid", abort: true })
-    .regex(/@.+\./, "email-invalid");
+    .string({ message: "email-required" })
+    .transform((text) => text.normalize("NFKC").trim().toLowerCase())
+    .pipe(z.string().min(1, "email-required").max(EMAIL_MAX_LENGTH, "email-invalid"))
+    .pipe(z.string().regex(EMAIL_PATTERN, "email-invalid"));
 
 // A password is neither trimmed nor normalised: every character of it counts.
 const newPasswordSchema = z
-    .string("password-required")
+    .string({ message: "password-required" })
     .refine(
         (password) => Array.from(password).length >= PASSWORD_MIN_LENGTH,
         `password-too-short:${PASSWORD_MIN_LENGTH}`,
@@ -40,7 +42,7 @@ const optionalCodeSchema = z.preprocess(
 
 export const loginSchema = z.object({
     email: emailSchema,
-    password: z.string("password-required").min(1, "password-required"),
+    password: z.string({ message: "password-required" }).min(1, "password-required"),
 });
 
 export const passwordResetSchema = z.object({ email: emailSchema });
@@ -52,7 +54,7 @@ export const profileEditSchema = z.object({
 
 export const profileSetupSchema = profileEditSchema.extend({
     inviteCode: optionalCodeSchema,
-    hasAcceptedTerms: z.literal(true, "terms-required"),
+    hasAcceptedTerms: z.boolean({ message: "terms-required" }).refine(Boolean, "terms-required"),
 });
 
 export const registrationSchema = profileSetupSchema.extend({
@@ -62,8 +64,8 @@ export const registrationSchema = profileSetupSchema.extend({
 
 export const accountDeletionSchema = z.object({
     confirmation: z
-        .string("deletion-unconfirmed")
-        .overwrite((text) => text.normalize("NFKC").trim())
+        .string({ message: "deletion-unconfirmed" })
+        .transform((text) => text.normalize("NFKC").trim())
         .refine((text) => text === DELETION_CONFIRMATION, "deletion-unconfirmed"),
 });
 

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { HOUR_MS, MINUTE_MS } from "../common/durations.js";
 import { identifierSchema } from "../common/identifiers.js";
@@ -27,11 +27,11 @@ const scoreSchema = createIntegerSchema({ min: 0, max: BRACKET_LIMITS.maxScore }
 const passwordSchema = createTextSchema({
     minLength: BRACKET_LIMITS.minPasswordLength,
     maxLength: BRACKET_LIMITS.maxPasswordLength,
-}).overwrite((password) => password.normalize("NFKC"));
+}).transform((password) => password.normalize("NFKC"));
 
 // The count is checked first, so an oversized list is refused without validating each name.
 const playerNamesSchema = z
-    .array(z.unknown(), "invalid-request")
+    .array(z.unknown())
     .min(BRACKET_LIMITS.minPlayerCount, `too-few-players:${BRACKET_LIMITS.minPlayerCount}`)
     .max(BRACKET_LIMITS.maxPlayerCount, `too-many-players:${BRACKET_LIMITS.maxPlayerCount}`)
     .pipe(z.array(playerNameSchema));

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { citySchema } from "../common/cities.js";
 import { DAY_MS, MINUTE_MS } from "../common/durations.js";

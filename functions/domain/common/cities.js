@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 /** Taiwan's cities and counties by ISO 3166-2 code, with their names in each language. */
 export const CITY_NAMES = {
@@ -28,7 +28,7 @@ export const CITY_NAMES = {
 
 export const CITY_CODES = Object.keys(CITY_NAMES);
 
-export const citySchema = z.enum(CITY_CODES, "city-required");
+export const citySchema = z.enum(CITY_CODES, { message: "city-required" });
 
 function normalizeCityName(text) {
     return text.normalize("NFKC").toLowerCase().replace(/台/g, "臺").replace(/\s/g, "");

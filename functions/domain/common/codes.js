@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 export const CODE_LENGTH = 7;
 export const CODE_ALPHABET = "ABCDEFGHJKLMNPQRSTUVWXYZ23456789";
@@ -14,7 +14,7 @@ export function normalizeCode(text) {
 }
 
 export const codeSchema = z
-    .string(`code-length:${CODE_LENGTH}`)
-    .overwrite(normalizeCode)
-    .length(CODE_LENGTH, { error: `code-length:${CODE_LENGTH}`, abort: true })
-    .regex(new RegExp(`^[${CODE_ALPHABET}]+$`), "code-characters");
+    .string({ message: `code-length:${CODE_LENGTH}` })
+    .transform(normalizeCode)
+    .pipe(z.string().length(CODE_LENGTH, `code-length:${CODE_LENGTH}`))
+    .pipe(z.string().regex(new RegExp(`^[${CODE_ALPHABET}]+$`), "code-characters"));

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 const INTEGER_PATTERN = /^[+-]?(\d+|\d{1,3}(,\d{3})+)$/;
 
@@ -13,7 +13,7 @@ export function createIntegerSchema({ min, max }) {
     return z.preprocess(
         (value) => (typeof value === "string" ? parseInteger(value) : value),
         z
-            .number("integer-required")
+            .number({ message: "integer-required" })
             .min(min, `number-too-small:${min}`)
             .max(max, `number-too-large:${max}`)
             .int("integer-required"),

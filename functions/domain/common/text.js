@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 const LINE_BREAKS = /\r\n?|[\u2028\u2029]/g;
 // Control characters except line feed and tab, zero-width spaces and text-direction overrides.
@@ -24,11 +24,8 @@ export function countCharacters(text) {
 export function createTextSchema({ minLength = 0, maxLength, multiline = false }) {
     const tooShortReason = minLength === 1 ? "text-required" : `text-too-short:${minLength}`;
     return z
-        .string("text-required")
-        .overwrite(multiline ? normalizeText : normalizeLine)
-        .refine((text) => countCharacters(text) >= minLength, { error: tooShortReason, abort: true })
-        .refine((text) => countCharacters(text) <= maxLength, {
-            error: `text-too-long:${maxLength}`,
-            abort: true,
-        });
+        .string({ message: "text-required" })
+        .transform(multiline ? normalizeText : normalizeLine)
+        .refine((text) => countCharacters(text) >= minLength, tooShortReason)
+        .refine((text) => countCharacters(text) <= maxLength, `text-too-long:${maxLength}`);
 }

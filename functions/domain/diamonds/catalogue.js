@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 /** The price of publishing, by ledger reason. */
 export const DIAMOND_PRICES = { post: 1, tournament: 10 };
@@ -23,10 +23,12 @@ export function findCoveringPack(missingCount) {
 
 /** On Google Play, `storeTransactionId` is the purchase token. It becomes one segment of a URL path. */
 export const receiptSchema = z.object({
-    store: z.enum(["appStore", "googlePlay"], "invalid-request"),
+    store: z.enum(["appStore", "googlePlay"]),
     productId: z.enum(
         DIAMOND_PACKS.map((pack) => pack.productId),
-        "product-unknown",
+        { message: "product-unknown" },
     ),
-    storeTransactionId: z.string("receipt-invalid").regex(/^\w[\w.-]{0,999}$/, "receipt-invalid"),
+    storeTransactionId: z
+        .string({ message: "receipt-invalid" })
+        .regex(/^\w[\w.-]{0,999}$/, "receipt-invalid"),
 });

@@ -1,10 +1,10 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { codeSchema, createIntegerSchema, FINISH_TYPES, identifierSchema } from "../common/index.js";
 import { MAX_SCORE_OPERATION_COUNT, TARGET_POINT_OPTIONS } from "./limits.js";
 
 const optionalIdSchema = identifierSchema.nullable().default(null);
-const seqSchema = z.int().min(1);
+const seqSchema = z.number().int().safe().min(1);
 const stakeSchema = createIntegerSchema({ min: 1, max: Number.MAX_SAFE_INTEGER });
 const targetPointsSchema = createIntegerSchema({
     min: Math.min(...TARGET_POINT_OPTIONS),

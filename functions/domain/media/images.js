@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { DAY_MS } from "../common/durations.js";
 import { identifierSchema } from "../common/identifiers.js";
@@ -34,13 +34,13 @@ export function getImageId(url) {
 
 export const imageUrlSchema = z
     .string()
-    .max(MAX_URL_LENGTH, { error: "image-not-owned", abort: true })
-    .regex(IMAGE_FILE_NAME, "image-not-owned");
+    .max(MAX_URL_LENGTH, "image-not-owned")
+    .pipe(z.string().regex(IMAGE_FILE_NAME, "image-not-owned"));
 
 export const uploadImageRequestSchema = z.object({
     requestId: identifierSchema,
     base64: z
-        .string("image-unreadable")
+        .string({ message: "image-unreadable" })
         .refine((base64) => countBase64Bytes(base64) <= MAX_IMAGE_BYTES, "image-too-large"),
 });
 

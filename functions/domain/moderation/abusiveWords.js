@@ -1,4 +1,5 @@
 import { DataSet, englishDataset, englishRecommendedTransformers, RegExpMatcher } from "obscenity";
+import { z } from "zod/v3";
 
 import { createTextSchema, normalizeText } from "../common/text.js";
 
@@ -75,5 +76,8 @@ export function containsAbusiveWords(text) {
 
 /** Like createTextSchema, for text that other players read: it also refuses abusive words. */
 export function createPublicTextSchema(options) {
-    return createTextSchema(options).refine((text) => !containsAbusiveWords(text), "text-abusive");
+    // The pipe stops at a length error, so oversized text is refused without being searched.
+    return createTextSchema(options).pipe(
+        z.string().refine((text) => !containsAbusiveWords(text), "text-abusive"),
+    );
 }

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { commentParentTypeSchema } from "../comments/comments.js";
 import { identifierSchema } from "../common/identifiers.js";
@@ -22,7 +22,7 @@ export const submitReportRequestSchema = z.discriminatedUnion("targetType", [
 
 export const listModerationQueueRequestSchema = z.object({
     view: z.enum(["open", "hidden", "suspended"]),
-    cursor: z.object({ time: z.int().nonnegative(), id: identifierSchema }).nullish(),
+    cursor: z.object({ time: z.number().int().safe().nonnegative(), id: identifierSchema }).nullish(),
 });
 
 export const resolveReportRequestSchema = z.object({

@@ -1,7 +1,5 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { codeSchema } from "../common/codes.js";
-
-export const coinClaimSchema = z.object({});
 
 export const inviteRedemptionSchema = z.object({ code: codeSchema });

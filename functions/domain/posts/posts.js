@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { citySchema } from "../common/cities.js";
 import { identifierSchema } from "../common/identifiers.js";
@@ -21,7 +21,7 @@ export function canMarkPostSold({ category }) {
 
 /** The fields of the composer, without its images. */
 export const postFormSchema = z.object({
-    category: z.enum(POST_CATEGORIES, "category-required"),
+    category: z.enum(POST_CATEGORIES, { message: "category-required" }),
     city: citySchema,
     title: createPublicTextSchema({ minLength: 1, maxLength: MAX_POST_TITLE_LENGTH }),
     body: createPublicTextSchema({ maxLength: MAX_POST_BODY_LENGTH, multiline: true }),

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { codeSchema, createIntegerSchema, identifierSchema } from "../common/index.js";
 import { imageUrlSchema } from "../media/index.js";

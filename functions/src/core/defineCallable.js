@@ -12,8 +12,8 @@ function parseRequestData(schema, requestData) {
     }
     const [issue] = result.error.issues;
     const field = issue.path.join(".");
-    // A schema message without spaces is a reason code; zod's own messages are sentences.
-    const reason = issue.message.includes(" ") ? "invalid-request" : issue.message;
+    // A reason code starts in lower case, and zod's own messages with a capital.
+    const reason = /^[a-z]/.test(issue.message) ? issue.message : "invalid-request";
     throw new HttpsError("invalid-argument", `Field "${field}" is invalid: ${issue.message}`, {
         reason,
         field,

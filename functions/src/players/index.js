@@ -1,4 +1,4 @@
-import { coinClaimSchema, inviteRedemptionSchema } from "@spinward/domain";
+import { emptyRequestSchema, inviteRedemptionSchema } from "@spinward/domain";
 
 import { defineCallable } from "../core/defineCallable.js";
 import { claimStarCoins } from "./claimStarCoins.js";
@@ -6,7 +6,7 @@ import { redeemInviteCode } from "./redeemInviteCode.js";
 
 export const playersArea = {
     createFunctions: () => ({
-        claimStarCoins: defineCallable({ schema: coinClaimSchema }, claimStarCoins),
+        claimStarCoins: defineCallable({ schema: emptyRequestSchema }, claimStarCoins),
         redeemInviteCode: defineCallable({ schema: inviteRedemptionSchema }, redeemInviteCode),
     }),
 };

@@ -1,1 +1,0 @@
-export { REGION } from "@spinward/domain";
