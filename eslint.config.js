@@ -22,10 +22,6 @@ const APP_IMPORTS = [
     },
     { regex: "^\\..*/functions/", message: "Import the domain as @spinward/domain." },
     { regex: "^date-fns(/locale)?$", message: "Import date-fns by subpath to keep the bundle small." },
-    {
-        regex: "^@expo/vector-icons$",
-        message: "Import one icon set by subpath to keep its fonts out of the bundle.",
-    },
     { regex: "^zod", message: "Schemas live in @spinward/domain." },
 ];
 

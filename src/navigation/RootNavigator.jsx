@@ -5,11 +5,14 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { PaperProvider } from "react-native-paper";
 
+import AppIcon from "../components/common/AppIcon.jsx";
 import { useServices } from "../context/services.js";
 import { useSession } from "../context/session.js";
 import { navigationTheme, paperTheme } from "../theme/theme.js";
 import { createLinking } from "./linking.js";
 import { ROUTES_BY_STATUS } from "./routes.js";
+
+const PAPER_SETTINGS = { icon: (iconProps) => <AppIcon {...iconProps} /> };
 
 const Stack = createNativeStackNavigator();
 
@@ -46,7 +49,7 @@ export default function RootNavigator() {
             onUnhandledAction={handleUnhandledAction}
         >
             {/* Sheets render at this provider, so it sits inside the container to let them navigate. */}
-            <PaperProvider theme={paperTheme}>
+            <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
                 <Stack.Navigator
                     screenOptions={{ headerShown: false }}
                     UNSTABLE_routeNamesChangeBehavior="lastUnhandled"

@@ -35,7 +35,11 @@ export const sizes = { touchTarget: 44, chip: 36, button: 52, field: 56, floatin
 /** Animation durations in milliseconds. */
 export const durations = { short: 200, long: 700 };
 
-export const fontFamilies = { heading: "SpaceGrotesk_700Bold", code: "SpaceMono_700Bold" };
+export const fontFamilies = {
+    heading: "SpaceGrotesk_700Bold",
+    code: "SpaceMono_700Bold",
+    icons: "SpinwardIcons",
+};
 
 /** The variants of `AppText`. Those without a `fontFamily` use the system font. */
 export const typography = {
