@@ -5,6 +5,7 @@ import { resolvePath } from "./support/paths.js";
 import { CommandError, runCommand } from "./support/runCommand.js";
 
 const PLATFORMS = ["ios", "android"];
+const MAX_BYTECODE_MEGABYTES = 6;
 const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|tests)\/|\/node_modules\/(react-native-web|react-dom)\//;
 
 // React Native ships the Hermes compiler for Linux only as an x64 binary.
@@ -40,9 +41,12 @@ await runCommand(async () => {
     for (const platform of PLATFORMS) {
         const bundlePath = findBundlePath(platform);
         checkBundleSources(bundlePath);
-        const megabytes = (statSync(bundlePath).size / 1e6).toFixed(2);
+        const megabytes = statSync(bundlePath).size / 1e6;
         console.log(
-            `${platform}: ${megabytes} MB, nothing from dev/ (${path.relative(resolvePath(), bundlePath)})`,
+            `${platform}: ${megabytes.toFixed(2)} MB, nothing from dev/ (${path.relative(resolvePath(), bundlePath)})`,
         );
+        if (HAS_HERMES_COMPILER && megabytes > MAX_BYTECODE_MEGABYTES) {
+            throw new CommandError(`The ${platform} bundle exceeds ${MAX_BYTECODE_MEGABYTES} MB.`);
+        }
     }
 });
