@@ -1,7 +1,8 @@
 import { isMatchActive } from "@spinward/domain";
-import { useSyncExternalStore } from "react";
+import { useCallback, useSyncExternalStore } from "react";
 
 import { useScoreQueue } from "../context/scoreQueue.js";
+import { waitForPaint } from "../utils/waitForPaint.js";
 import { useServerMatch } from "./matches.js";
 
 /** Returns one value of the score queue's snapshot, and renders again only when that value changes. */
@@ -10,8 +11,18 @@ export function useScoreQueueValue(selectValue) {
     return useSyncExternalStore(queue.subscribe, () => selectValue(queue.getSnapshot()));
 }
 
+/** Like useScoreQueueValue, but renders one frame later, so that a tap's first frame holds only the new total. */
+function useDeferredScoreQueueValue(selectValue) {
+    const queue = useScoreQueue();
+    const subscribe = useCallback(
+        (listener) => queue.subscribe(() => waitForPaint().then(listener)),
+        [queue],
+    );
+    return useSyncExternalStore(subscribe, () => selectValue(queue.getSnapshot()));
+}
+
 export function useUnsentScoreCount() {
-    return useScoreQueueValue(({ operations }) => operations.length);
+    return useDeferredScoreQueueValue(({ operations }) => operations.length);
 }
 
 /**
@@ -20,7 +31,7 @@ export function useUnsentScoreCount() {
  */
 export function useMatch(matchId) {
     const matchQuery = useServerMatch(matchId);
-    const queuedMatch = useScoreQueueValue(({ match }) => (match?.id === matchId ? match : null));
+    const queuedMatch = useDeferredScoreQueueValue(({ match }) => (match?.id === matchId ? match : null));
     const { data } = matchQuery;
     const isServerStateFinal = data === null || (data !== undefined && !isMatchActive(data));
     return queuedMatch && !isServerStateFinal

@@ -23,9 +23,16 @@ function ScorePanel({ userId, name, color, points, targetPoints, newFinish }) {
             style={[styles.panel, isCompact && styles.compactPanel]}
         >
             <ScorePanelHeader userId={userId} name={name} color={color} isCompact={isCompact} />
-            <AppText variant={isCompact ? "hero" : "score"} color={color} maxFontSizeMultiplier={1}>
-                {points}
-            </AppText>
+            <View style={isCompact ? styles.compactTotal : styles.total}>
+                <AppText
+                    variant={isCompact ? "hero" : "score"}
+                    color={color}
+                    maxFontSizeMultiplier={1}
+                    style={styles.totalText}
+                >
+                    {points}
+                </AppText>
+            </View>
             <View style={styles.segments}>
                 {Array.from({ length: targetPoints }, (_, index) => (
                     <View
@@ -49,6 +56,10 @@ export default memo(ScorePanel);
 const styles = StyleSheet.create({
     panel: { flex: 1, alignItems: "center", gap: 0, padding: spacing.md },
     compactPanel: { paddingVertical: spacing.sm },
+    // A box of fixed height with its text out of the flow, so that a new total lays out nothing around it.
+    total: { alignSelf: "stretch", height: typography.score.lineHeight },
+    compactTotal: { alignSelf: "stretch", height: typography.hero.lineHeight },
+    totalText: { position: "absolute", inset: 0, textAlign: "center" },
     segments: { flexDirection: "row", justifyContent: "center", alignSelf: "stretch", gap: spacing.xs },
     segment: { flex: 1, maxWidth: 26, height: 6, borderRadius: radii.pill, backgroundColor: colors.track },
     matchPoint: { height: typography.badge.lineHeight, marginTop: spacing.sm },

@@ -1,8 +1,9 @@
 import { getPlayerPoints } from "@spinward/domain";
-import { useDeferredValue, useEffect, useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../theme/theme.js";
+import { useValueAfterPaint } from "../../utils/useValueAfterPaint.js";
 import ScorePanel from "./ScorePanel.jsx";
 import { playOperationHaptic } from "./haptics.js";
 import { getSideColor } from "./matchVisuals.js";
@@ -13,7 +14,7 @@ export default function Scoreboard({ match, names }) {
     // An acknowledgement replaces the operation object, and a discarded queue lowers the seq; neither is a new tap.
     const playedSeq = useRef(initialSeq);
     const newOperation = match.lastAppliedSeq > initialSeq ? match.operations.at(-1) : null;
-    const animatedOperation = useDeferredValue(newOperation);
+    const animatedOperation = useValueAfterPaint(newOperation);
 
     useEffect(() => {
         if (newOperation && newOperation.seq > playedSeq.current) {

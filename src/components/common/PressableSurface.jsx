@@ -13,12 +13,14 @@ export default function PressableSurface({
             role={role}
             aria-label={label}
             disabled={disabled}
-            style={({ pressed }) => [style, pressed && styles.pressed]}
+            style={({ pressed }) => [styles.released, style, pressed && styles.pressed]}
             {...pressableProps}
         />
     );
 }
 
 const styles = StyleSheet.create({
+    // Changing a transform needs no layout, but adding one does.
+    released: { transform: [{ scale: 1 }] },
     pressed: { opacity: 0.72, transform: [{ scale: 0.98 }] },
 });

@@ -1,3 +1,4 @@
+import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { applyOpacity } from "../../theme/colorMath.js";
 import { colors, gradients, radii, spacing } from "../../theme/theme.js";
@@ -10,8 +11,13 @@ import PressableSurface from "./PressableSurface.jsx";
  */
 export default function SurfaceCard({ tint, onPress, label, style, children, ...viewProps }) {
     const cardStyle = [styles.card, tint && { borderColor: applyOpacity(tint, 0.5) }, style];
-    const fill = (
-        <GradientFill colors={tint ? [applyOpacity(tint, 0.26), applyOpacity(tint, 0.1)] : gradients.card} />
+    const fill = useMemo(
+        () => (
+            <GradientFill
+                colors={tint ? [applyOpacity(tint, 0.26), applyOpacity(tint, 0.1)] : gradients.card}
+            />
+        ),
+        [tint],
     );
 
     if (onPress) {

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 
 import { getUserStorageKey } from "../../services/userStorage.js";
+import { waitForPaint } from "../../utils/waitForPaint.js";
 import { callFunction } from "../core/callFunction.js";
 import { createScoreQueue } from "./createScoreQueue.js";
 
@@ -9,8 +10,8 @@ import { createScoreQueue } from "./createScoreQueue.js";
 const PERMANENT_REASONS = ["match-not-found", "invalid-request"];
 
 async function submitOperations(firebase, request) {
-    // Yields to the frame that shows the tap, which preparing the request would delay.
-    await new Promise((resolve) => setTimeout(resolve));
+    // Preparing the request would delay the frame that shows the tap.
+    await waitForPaint();
     try {
         return await callFunction(firebase, "submitScoreOperations", request);
     } catch (error) {
