@@ -1,9 +1,15 @@
+import { useContext } from "react";
+
 import GridCard from "./GridCard.jsx";
 import { isCardInBounds, isConnectorInBounds } from "./gridLayout.js";
+import { LatestMatchesContext } from "./latestMatchesContext.js";
 import MatchConnector from "./MatchConnector.jsx";
 
 /** The cards and connectors of the `cells` that lie within `bounds`. */
 export default function GridCards({ cells, bounds, highlightedSeed, onSelectMatch }) {
+    const matchesBySlot = useContext(LatestMatchesContext);
+    // A removed match keeps its cell until the layout follows.
+    const getLatestMatch = (match) => matchesBySlot.get(match.slot) ?? match;
     return (
         <>
             {cells
@@ -14,7 +20,7 @@ export default function GridCards({ cells, bounds, highlightedSeed, onSelectMatc
                         left={left}
                         lineY={lineY}
                         nextLineY={nextLineY}
-                        isDecided={match.winner !== null}
+                        isDecided={getLatestMatch(match).winner !== null}
                     />
                 ))}
             {cells
@@ -22,7 +28,7 @@ export default function GridCards({ cells, bounds, highlightedSeed, onSelectMatc
                 .map(({ match, left, top }) => (
                     <GridCard
                         key={match.slot}
-                        match={match}
+                        match={getLatestMatch(match)}
                         left={left}
                         top={top}
                         highlightedSeed={highlightedSeed}
