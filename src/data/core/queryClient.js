@@ -38,22 +38,23 @@ function omitInviteCode(key, value) {
 }
 
 /** Serialises the most recently updated queries that fit into one AsyncStorage entry. */
-async function serializeCache(cache) {
+async function serializeCache({ buster, timestamp, clientState }) {
     // A cache update calls this before its screen has rendered, which must not wait for it.
     await new Promise((resolve) => setTimeout(resolve, SERIALIZATION_DELAY_MS));
-    const candidates = cache.clientState.queries
+    const candidates = clientState.queries
         .map(compactQuery)
         .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
-    const queries = [];
+    const queryTexts = [];
     let totalLength = 0;
     for (const query of candidates) {
-        const queryLength = JSON.stringify(query).length;
-        if (totalLength + queryLength <= MAX_PERSISTED_LENGTH) {
-            totalLength += queryLength;
-            queries.push(query);
+        const queryText = JSON.stringify(query, omitInviteCode);
+        if (totalLength + queryText.length <= MAX_PERSISTED_LENGTH) {
+            totalLength += queryText.length;
+            queryTexts.push(queryText);
         }
     }
-    return JSON.stringify({ ...cache, clientState: { mutations: [], queries } }, omitInviteCode);
+    const clientStateText = `{"mutations":[],"queries":[${queryTexts.join(",")}]}`;
+    return `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":${clientStateText}}`;
 }
 
 /**

@@ -79,3 +79,22 @@ test("a tournament is restored without its invite code", async () => {
 
     expect(restoredClient.getQueryData(["tournament"])).toEqual({ name: "Cup" });
 });
+
+test("the stored cache has the persister's own format", async () => {
+    const queryClient = await startClient("user");
+    await cacheQuery(queryClient, "board", 'a "quoted" 陀螺', { persist: true });
+    await cacheQuery(queryClient, "feed", "last", { persist: true });
+    await waitUntilStored("user", "last");
+
+    const storedCache = JSON.parse(await AsyncStorage.getItem(getUserStorageKey("user", "queries")));
+
+    expect(storedCache).toEqual({
+        buster: "",
+        timestamp: expect.any(Number),
+        clientState: { mutations: [], queries: expect.any(Array) },
+    });
+    expect(storedCache.clientState.queries.map(({ state }) => state.data).sort()).toEqual([
+        'a "quoted" 陀螺',
+        "last",
+    ]);
+});
