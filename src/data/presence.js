@@ -3,6 +3,7 @@ import { doc, runTransaction, serverTimestamp } from "firebase/firestore";
 import { useEffect } from "react";
 
 import { useServices } from "../context/services.js";
+import { useForegroundListener } from "./core/foreground.js";
 import { useLiveDocument } from "./core/liveQueries.js";
 import { useServerTime } from "./core/serverTime.js";
 
@@ -22,6 +23,7 @@ function writeHeartbeat(firestore, path) {
 export function useHeartbeat(match) {
     const { firebase } = useServices();
     const path = match && getPresencePath(match);
+    useForegroundListener(() => path && writeHeartbeat(firebase.firestore, path));
     useEffect(() => {
         if (!path) {
             return undefined;

@@ -1,4 +1,3 @@
-import { MINUTE_MS } from "@spinward/domain";
 import { useQueryClient } from "@tanstack/react-query";
 import { signOut } from "firebase/auth";
 import { useEffect, useState } from "react";
@@ -6,9 +5,10 @@ import { useEffect, useState } from "react";
 import { useServices } from "../context/services.js";
 import { clearUserStorage } from "../services/userStorage.js";
 import { useAction } from "./core/actions.js";
-import { callFunction } from "./core/callFunction.js";
+import { useForegroundListener } from "./core/foreground.js";
+import { restartConnection } from "./core/network.js";
 import { startQueryPersistence } from "./core/queryClient.js";
-import { useServerQuery } from "./core/serverQueries.js";
+import { restoreClockOffset } from "./serverClock.js";
 import { watchSession } from "./watchSession.js";
 
 /** Returns the current session, or null before the first one is known. Keeps the caches to one user. */
@@ -20,6 +20,7 @@ export function useSessionState() {
     useEffect(() => {
         let userId = null;
         let persistence = null;
+        let cacheRestored = null;
 
         async function handleSession(nextSession) {
             if (nextSession.userId !== userId) {
@@ -30,10 +31,13 @@ export function useSessionState() {
                 }
                 userId = nextSession.userId;
                 persistence = userId ? startQueryPersistence(queryClient, userId) : null;
+                // An unreadable cache is removed by the persister, and the lists load from the server.
+                cacheRestored = persistence?.restored
+                    .then(() => restoreClockOffset(queryClient))
+                    .catch(() => {});
             }
             // Screens mount after the restore, so that their first render has the cached rows.
-            // An unreadable cache is removed by the persister, and the lists load from the server.
-            await persistence?.restored.catch(() => {});
+            await cacheRestored;
             if (nextSession.userId === userId) {
                 setSession(nextSession);
             }
@@ -47,19 +51,16 @@ export function useSessionState() {
         };
     }, [services, queryClient]);
 
+    useForegroundListener(() => {
+        if (session?.isServerReachable === false) {
+            restartConnection(services.firebase.firestore);
+        }
+    });
+
     return session;
 }
 
 /** Signs out, also offline. The keychain and the user's caches are cleared in response. */
 export function useSignOut() {
     return useAction((_, { firebase }) => signOut(firebase.auth));
-}
-
-/** Sets the server clock at launch and on return to the foreground, before any other call has done so. */
-export function useServerClockSync() {
-    useServerQuery({
-        queryKey: ["serverTime"],
-        read: (firebase) => callFunction(firebase, "getServerTime"),
-        staleTime: 10 * MINUTE_MS,
-    });
 }

@@ -5,7 +5,7 @@ import ActiveMatchResumer from "../components/battle/ActiveMatchResumer.jsx";
 import TabBar from "../components/layout/TabBar.jsx";
 import PushRegistration from "../components/notifications/PushRegistration.jsx";
 import PendingPurchaseRetry from "../components/shop/PendingPurchaseRetry.jsx";
-import { useServerClockSync } from "../data/session.js";
+import { useServerClockSync } from "../data/serverClock.js";
 import { TABS } from "./tabs.js";
 
 const Tab = createBottomTabNavigator();

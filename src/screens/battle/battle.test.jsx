@@ -7,7 +7,11 @@ import { createPlayer } from "../../../dev/seed/createPlayer.js";
 import { callOverHttp } from "../../../tests/support/callOverHttp.js";
 import { readDocument } from "../../../tests/support/documents.js";
 import { ageMatch, createMatchFlows, readMatch } from "../../../tests/support/matchFlows.js";
-import { pressAndroidBack, setNetworkConnected } from "../../../tests/support/phone/deviceEvents.js";
+import {
+    pressAndroidBack,
+    setAppState,
+    setNetworkConnected,
+} from "../../../tests/support/phone/deviceEvents.js";
 import { renderApp } from "../../../tests/support/phone/renderApp.jsx";
 import { pressControl, typeText } from "../../../tests/support/phone/userActions.js";
 import { waitUntil } from "../../../tests/support/waitUntil.js";
@@ -68,6 +72,18 @@ test("with the camera denied, Settings is offered and a typed code joins", async
 
     expect(Linking.openSettings).toHaveBeenCalled();
     expect(await screen.findByText("Set the stake")).toBeOnTheScreen();
+});
+
+test("camera access granted in Settings opens the scanner on return", async () => {
+    const scanner = createFakeScanner({ permission: { status: "denied", canAskAgain: false } });
+    await renderApp({ player: await createPlayer(), path: "/join-battle", services: { scanner } });
+    await pressControl("Open Settings");
+    setAppState("background");
+    scanner.getPermission = async () => ({ status: "granted", canAskAgain: true });
+
+    setAppState("active");
+
+    expect(await screen.findByText("Point the camera at the QR code")).toBeOnTheScreen();
 });
 
 test("going back from the host's QR code cancels the code", async () => {

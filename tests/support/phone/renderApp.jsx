@@ -6,11 +6,14 @@ import { Linking } from "react-native";
 import { createAppServices } from "../../../dev/createAppServices.js";
 import { host, ports } from "../../../dev/environment.js";
 import App from "../../../src/App.jsx";
+import { setClockOffset } from "../../../src/data/core/serverTime.js";
 import { secureStoreItems } from "./fakeSecureStore.js";
 
 async function stopApp() {
     cleanup();
     await Promise.all(getApps().map(deleteApp));
+    // A new process starts without it, whereas Jest keeps the module.
+    setClockOffset(0);
 }
 
 afterEach(async () => {
