@@ -6,9 +6,8 @@ import { useBlockedUserIds } from "./blockedUsers.js";
 import { useAction } from "./core/actions.js";
 import { useLiveRows } from "./core/liveQueries.js";
 import { deleteOwnedDocument } from "./core/ownedWrites.js";
+import { PAGE_SIZE } from "./core/serverQueries.js";
 import { useCreateContent } from "./useCreateContent.js";
-
-const PAGE_SIZE = 20;
 
 function getCommentsPath({ parentType, parentId }) {
     return `${COMMENT_PARENT_COLLECTIONS[parentType]}/${parentId}/comments`;

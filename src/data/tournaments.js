@@ -1,15 +1,16 @@
 import { listEntrantIds, rankEntries } from "@spinward/domain";
-import { collection, orderBy, query, where } from "firebase/firestore";
-import { useEffect, useEffectEvent, useMemo, useRef } from "react";
+import { collection, limit, orderBy, query, where } from "firebase/firestore";
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 
 import { useSession } from "../context/session.js";
 import { useAction, useCallable } from "./core/actions.js";
 import { callFunction } from "./core/callFunction.js";
 import { useLiveDocument, useLiveRows } from "./core/liveQueries.js";
 import { updateOwnedDocument } from "./core/ownedWrites.js";
-import { usePagedQuery } from "./core/serverQueries.js";
+import { PAGE_SIZE, usePagedQuery } from "./core/serverQueries.js";
 
 const FINISHED_QUERY_KEY = ["tournaments", "finished"];
+const NEWEST_FIRST = orderBy("createdAt", "desc");
 
 function buildMemberQuery(firestore, userId, statuses) {
     return query(
@@ -19,57 +20,82 @@ function buildMemberQuery(firestore, userId, statuses) {
     );
 }
 
-/** The user's drafts and open tournaments, live and newest first. */
-function useActiveTournaments() {
-    const { userId } = useSession();
-    return useLiveRows({
-        queryKey: ["tournaments", "active"],
-        buildQuery: (firestore) =>
-            query(buildMemberQuery(firestore, userId, ["draft", "open"]), orderBy("createdAt", "desc")),
-        persist: true,
-    });
-}
-
-/** Returns a live query of the open tournaments in which the user is an entrant. */
+/** Returns a live query of the open tournaments in which the user is an entrant. The lobby offers all of them. */
 export function usePlayableTournaments() {
     const { userId } = useSession();
-    const activeQuery = useActiveTournaments();
-    const data = activeQuery.data?.filter((tournament) => listEntrantIds(tournament).includes(userId));
-    return { ...activeQuery, data };
+    // Not persisted: a stored list could lack a newly joined tournament, and hosting needs a connection anyway.
+    const openQuery = useLiveRows({
+        queryKey: ["tournaments", "open"],
+        buildQuery: (firestore) => query(buildMemberQuery(firestore, userId, ["open"]), NEWEST_FIRST),
+    });
+    const data = openQuery.data?.filter((tournament) => listEntrantIds(tournament).includes(userId));
+    return { ...openQuery, data };
+}
+
+/** The user's newest drafts and open tournaments, live. `fetchNextPage` widens the listener by a page. */
+function useActiveTournaments() {
+    const { userId } = useSession();
+    const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
+    // One further row tells whether a next page exists.
+    const { data, isLive, isPending, error, refetch } = useLiveRows({
+        queryKey: ["tournaments", "active"],
+        buildQuery: (firestore) =>
+            query(buildMemberQuery(firestore, userId, ["draft", "open"]), NEWEST_FIRST, limit(rowLimit + 1)),
+        persist: true,
+    });
+    return {
+        rows: data?.slice(0, rowLimit) ?? [],
+        isPending,
+        error: data ? null : error,
+        refetch,
+        hasNextPage: data?.length > rowLimit,
+        isFetchingNextPage: rowLimit > PAGE_SIZE && !isLive && !error,
+        fetchNextPage() {
+            setRowLimit(rowLimit + PAGE_SIZE);
+            return refetch();
+        },
+    };
+}
+
+/** The user's finished tournaments. They are read again when one of `activeIds` disappears, as on finishing. */
+function useFinishedTournaments(activeIds) {
+    const { userId } = useSession();
+    const finishedQuery = usePagedQuery({
+        queryKey: FINISHED_QUERY_KEY,
+        buildQuery: (firestore) => buildMemberQuery(firestore, userId, ["finished"]),
+        persist: true,
+    });
+    const previousIdsRef = useRef([]);
+    const refetchIfOutdated = useEffectEvent(() => {
+        if (previousIdsRef.current.some((id) => !activeIds.includes(id))) {
+            finishedQuery.refetch();
+        }
+        previousIdsRef.current = activeIds;
+    });
+    const activeKey = activeIds.join();
+    useEffect(() => refetchIfOutdated(), [activeKey]);
+
+    return { ...finishedQuery, rows: finishedQuery.rows.filter(({ id }) => !activeIds.includes(id)) };
 }
 
 /** Returns a paged query of the user's tournaments. Each row has a `group`: "organising", "entered" or "finished". */
 export function useMyTournaments() {
     const { userId } = useSession();
     const activeQuery = useActiveTournaments();
-    const finishedQuery = usePagedQuery({
-        queryKey: FINISHED_QUERY_KEY,
-        buildQuery: (firestore) => buildMemberQuery(firestore, userId, ["finished"]),
-        persist: true,
-    });
-
-    // A tournament that leaves the live list may have been finished by its organiser.
-    const activeTournaments = activeQuery.data ?? [];
-    const previousCountRef = useRef(0);
-    const refetchFinished = useEffectEvent(() => finishedQuery.refetch());
-    useEffect(() => {
-        if (activeTournaments.length < previousCountRef.current) {
-            refetchFinished();
-        }
-        previousCountRef.current = activeTournaments.length;
-    }, [activeTournaments.length]);
-
-    const activeIds = activeTournaments.map(({ id }) => id);
+    const finishedQuery = useFinishedTournaments(activeQuery.rows.map(({ id }) => id));
+    // The finished tournaments follow the last page of the active ones.
+    const hasAllActiveRows = !activeQuery.hasNextPage && !activeQuery.isFetchingNextPage;
     const groups = {
-        organising: activeTournaments.filter(({ organiserId }) => organiserId === userId),
-        entered: activeTournaments.filter(({ organiserId }) => organiserId !== userId),
-        finished: finishedQuery.rows.filter(({ id }) => !activeIds.includes(id)),
+        organising: activeQuery.rows.filter(({ organiserId }) => organiserId === userId),
+        entered: activeQuery.rows.filter(({ organiserId }) => organiserId !== userId),
+        finished: hasAllActiveRows ? finishedQuery.rows : [],
     };
     return {
-        ...finishedQuery,
+        ...(hasAllActiveRows ? finishedQuery : activeQuery),
         rows: Object.entries(groups).flatMap(([group, rows]) => rows.map((row) => ({ ...row, group }))),
         isPending: finishedQuery.isPending || activeQuery.isPending,
-        error: finishedQuery.error ?? (activeQuery.data ? null : activeQuery.error),
+        error: finishedQuery.error ?? activeQuery.error,
+        updatedAt: finishedQuery.updatedAt,
         refetch: () => activeQuery.refetch().then(finishedQuery.refetch),
     };
 }

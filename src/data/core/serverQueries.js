@@ -16,7 +16,8 @@ import { useMemo } from "react";
 import { useServices } from "../../context/services.js";
 import { RequestError, runRequest } from "./requestErrors.js";
 
-const PAGE_SIZE = 20;
+export const PAGE_SIZE = 20;
+
 const OFFLINE_ERROR = new RequestError("offline");
 
 /** Reads from the server only: the SDK's own cache would answer an offline read with an empty result. */

@@ -1,3 +1,4 @@
+import { FlashList } from "@shopify/flash-list";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createFakeScanner } from "../../../dev/fakeScanner.js";
@@ -6,6 +7,7 @@ import { createTournament } from "../../../dev/seed/createTournament.js";
 import { readDocument, updateDocument } from "../../../tests/support/documents.js";
 import { renderApp } from "../../../tests/support/phone/renderApp.jsx";
 import { pressControl } from "../../../tests/support/phone/userActions.js";
+import { PAGE_SIZE } from "../../data/core/serverQueries.js";
 
 async function renderOwnTournament(fields) {
     const player = await createPlayer();
@@ -86,6 +88,25 @@ test("a tournament that its organiser finishes moves to Finished", async () => {
     await updateDocument(`tournaments/${tournamentId}`, { status: "finished" });
 
     expect(await screen.findByRole("button", { name: /^Club Cup, Finished/ })).toBeOnTheScreen();
+});
+
+test("open tournaments are read a page at a time, and the finished ones follow the last page", async () => {
+    const player = await createPlayer();
+    const organiserId = player.userId;
+    await createTournament({ organiserId, status: "finished" });
+    await Promise.all(
+        Array.from({ length: PAGE_SIZE + 2 }, () => createTournament({ organiserId, status: "draft" })),
+    );
+    await renderApp({ player, path: "/events" });
+    await screen.findByText("Organising");
+    const getListedStatuses = () => screen.UNSAFE_getByType(FlashList).props.data.map(({ status }) => status);
+    expect(getListedStatuses()).toEqual(Array(PAGE_SIZE).fill("draft"));
+
+    fireEvent(screen.getByText("Organising"), "endReached");
+
+    await waitFor(() =>
+        expect(getListedStatuses()).toEqual([...Array(PAGE_SIZE + 2).fill("draft"), "finished"]),
+    );
 });
 
 test("the scanner explains a foreign QR code, then joins with a tournament's", async () => {
