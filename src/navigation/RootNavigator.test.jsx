@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { screen } from "@testing-library/react-native";
 import { getAuth } from "firebase-admin/auth";
+import { createBracketWithResults } from "../../dev/seed/createBracketWithResults.js";
 import { createPlayer, TEST_PASSWORD } from "../../dev/seed/createPlayer.js";
+import { setNetworkConnected } from "../../tests/support/phone/deviceEvents.js";
 import { renderApp } from "../../tests/support/phone/renderApp.jsx";
 import { openLink, pressControl, submitLogin } from "../../tests/support/phone/userActions.js";
 
@@ -23,6 +25,49 @@ test("a link received on the sign-in screen opens above the tabs after the sign-
 
     expect(await screen.findByRole("heading", { name: "Invite friends" })).toBeOnTheScreen();
     expect(await screen.findAllByRole("tab", { includeHiddenElements: true })).toHaveLength(5);
+});
+
+test("a link that starts the app signed out opens above the tabs after the sign-in", async () => {
+    await renderApp({ path: "/invite/K7MX4PD" });
+
+    await submitLogin(await createPlayer());
+
+    expect(await screen.findByLabelText("Friend's invite code")).toHaveDisplayValue("K7MX4PD");
+    expect(await screen.findAllByRole("tab", { includeHiddenElements: true })).toHaveLength(5);
+});
+
+test("a viewer who signs in from a linked bracket returns to it, above the tabs", async () => {
+    const [owner, viewer] = await Promise.all([createPlayer(), createPlayer()]);
+    await renderApp({ path: `/bracket/${await createBracketWithResults({ ownerId: owner.userId })}` });
+    await pressControl("Sign in to edit");
+
+    await submitLogin(viewer);
+
+    expect(await screen.findByRole("button", { name: "Unlock editing" })).toBeOnTheScreen();
+    await pressControl("Back");
+    expect(await screen.findByRole("tab", { name: "Board" })).toBeOnTheScreen();
+});
+
+test("the next user of the phone starts on the Board, not on the previous user's link", async () => {
+    const [firstPlayer, secondPlayer] = await Promise.all([createPlayer(), createPlayer()]);
+    await renderApp({ path: "/settings" });
+    await submitLogin(firstPlayer);
+    await pressControl("Sign out");
+    await screen.findByText("Sign out?");
+    await pressControl("Sign out");
+
+    await submitLogin(secondPlayer);
+
+    expect(await screen.findByRole("tab", { name: "Board", selected: true })).toBeOnTheScreen();
+});
+
+test("a signed-in user whose profile cannot be read can sign out from the connecting screen", async () => {
+    setNetworkConnected(false);
+    await renderApp({ player: await createPlayer() });
+
+    await pressControl("Sign out");
+
+    expect(await screen.findByRole("button", { name: "Sign in" })).toBeOnTheScreen();
 });
 
 test.each([
