@@ -6,7 +6,6 @@ import { clearStoredReceipts } from "../services/receiptStorage.js";
 import { useAction, useCallable } from "./core/actions.js";
 import { callFunction } from "./core/callFunction.js";
 import { updateOwnedDocument } from "./core/ownedWrites.js";
-import { LEADERBOARD_QUERY_KEY } from "./leaderboards.js";
 
 const DELETION_TIMEOUT_MS = 2 * MINUTE_MS;
 
@@ -15,9 +14,8 @@ export function useCreateProfile() {
 }
 
 export function useUpdateProfile() {
-    return useAction(
-        (fields, { firebase, userId }) => updateOwnedDocument(firebase, `users/${userId}`, fields),
-        { invalidates: [LEADERBOARD_QUERY_KEY] },
+    return useAction((fields, { firebase, userId }) =>
+        updateOwnedDocument(firebase, `users/${userId}`, fields),
     );
 }
 

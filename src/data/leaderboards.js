@@ -1,12 +1,12 @@
 import { assignSharedRanks, LEADERBOARDS, MINUTE_MS } from "@spinward/domain";
+import { useQueryClient } from "@tanstack/react-query";
 import { collection, getCountFromServer, query, where } from "firebase/firestore";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 
 import { useSession } from "../context/session.js";
 import { usePagedQuery, useServerQuery } from "./core/serverQueries.js";
 
-export const LEADERBOARD_QUERY_KEY = ["leaderboard"];
-
+const LEADERBOARD_QUERY_KEY = ["leaderboard"];
 const LEADERBOARD_STALE_TIME_MS = MINUTE_MS;
 // Five pages of 20 are the top 100.
 const MAX_PAGE_COUNT = 5;
@@ -45,4 +45,18 @@ export function useOwnRank(boardName) {
         staleTime: LEADERBOARD_STALE_TIME_MS,
         persist: true,
     });
+}
+
+/** Marks the leaderboards as stale when the user's own row changes, as after a match or a rename. */
+export function useLeaderboardInvalidation() {
+    const { profile } = useSession();
+    const queryClient = useQueryClient();
+    const rankedValues = Object.values(LEADERBOARDS).map(({ field }) => profile[field]);
+    const ownRowKey = [profile.nickname, ...rankedValues].join();
+    useEffect(
+        () => () => {
+            queryClient.invalidateQueries({ queryKey: LEADERBOARD_QUERY_KEY });
+        },
+        [queryClient, ownRowKey],
+    );
 }

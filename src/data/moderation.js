@@ -3,6 +3,8 @@ import { callFunction } from "./core/callFunction.js";
 import { usePagedServerQuery } from "./core/serverQueries.js";
 
 const QUEUE_KEY = ["moderationQueue"];
+// A decision can hide or clear content in any list, and the empty key matches every query.
+const ALL_QUERIES_KEY = [];
 
 export function useSubmitReport(options) {
     return useCallable("submitReport", { invalidates: [QUEUE_KEY], ...options });
@@ -17,7 +19,7 @@ export function useModerationQueue(view) {
 }
 
 export function useResolveReport(options) {
-    return useCallable("resolveReport", { invalidates: [QUEUE_KEY], ...options });
+    return useCallable("resolveReport", { invalidates: [ALL_QUERIES_KEY], ...options });
 }
 
 export function useLiftSuspension(options) {

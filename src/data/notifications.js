@@ -93,6 +93,6 @@ export function useMarkAllNotificationsRead(options) {
 /** Registers this device once per session. Returns its token, null without device push, or undefined until known. */
 export function usePushToken() {
     const { pushService } = useServices();
-    return useQuery({ queryKey: ["pushToken"], queryFn: () => pushService.register(), staleTime: Infinity })
+    return useQuery({ queryKey: ["pushToken"], queryFn: () => pushService.register(), staleTime: "static" })
         .data;
 }

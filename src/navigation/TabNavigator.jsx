@@ -5,6 +5,7 @@ import ActiveMatchResumer from "../components/battle/ActiveMatchResumer.jsx";
 import TabBar from "../components/layout/TabBar.jsx";
 import PushRegistration from "../components/notifications/PushRegistration.jsx";
 import PendingPurchaseRetry from "../components/shop/PendingPurchaseRetry.jsx";
+import { useLeaderboardInvalidation } from "../data/leaderboards.js";
 import { useServerClockSync } from "../data/serverClock.js";
 import { TABS } from "./tabs.js";
 
@@ -14,6 +15,7 @@ const Tab = createBottomTabNavigator();
 export default function TabNavigator() {
     const { t } = useTranslation();
     useServerClockSync();
+    useLeaderboardInvalidation();
     return (
         <>
             <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>

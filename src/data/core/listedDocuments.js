@@ -1,12 +1,13 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
+import { flattenPages } from "./flattenPages.js";
 import { useLiveDocument } from "./liveQueries.js";
 
 function findListedRow(queryClient, listsKey, rowId) {
     return queryClient
         .getQueriesData({ queryKey: listsKey })
-        .flatMap(([, list]) => list?.pages.flatMap((page) => page.rows) ?? [])
+        .flatMap(([, list]) => flattenPages(list?.pages))
         .find(({ id }) => id === rowId);
 }
 

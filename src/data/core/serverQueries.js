@@ -14,6 +14,7 @@ import {
 import { useMemo } from "react";
 
 import { useServices } from "../../context/services.js";
+import { flattenPages } from "./flattenPages.js";
 import { RequestError, runRequest } from "./requestErrors.js";
 
 export const PAGE_SIZE = 20;
@@ -73,7 +74,7 @@ export function usePagedServerQuery({ readPage, maxPageCount = Infinity, persist
         getNextPageParam: (lastPage, pages) => (pages.length < maxPageCount ? lastPage.nextCursor : null),
         meta: { persist },
     });
-    const rows = useMemo(() => result.data?.pages.flatMap((page) => page.rows) ?? [], [result.data]);
+    const rows = useMemo(() => flattenPages(result.data?.pages), [result.data]);
     return {
         rows,
         ...describeQueryState(result),

@@ -1,18 +1,30 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { getFirestore } from "firebase-admin/firestore";
 import { Platform } from "react-native";
 
 import { createPlayer } from "../../../dev/seed/createPlayer.js";
+import { callOverHttp } from "../../../tests/support/callOverHttp.js";
 import { pressAndroidBack, setNetworkConnected } from "../../../tests/support/phone/deviceEvents.js";
 import { renderApp } from "../../../tests/support/phone/renderApp.jsx";
-import { pressControl } from "../../../tests/support/phone/userActions.js";
+import { openLink, pressControl } from "../../../tests/support/phone/userActions.js";
 import { createPost } from "../../../tests/support/posts.js";
+import ReportCard from "../../components/moderation/ReportCard.jsx";
 
 // Other tests write to the same feed, so each title contains its author's unique nickname.
 async function createAuthorWithPost(fields) {
     const author = await createPlayer();
     const title = `Post by ${author.nickname}`;
     return { author, title, postId: await createPost(author, { title, city: "TW-TTT", ...fields }) };
+}
+
+function findReportCard(text) {
+    return waitFor(() => {
+        const card = screen
+            .UNSAFE_getAllByType(ReportCard)
+            .find(({ props }) => props.report.text.includes(text));
+        expect(card).toBeDefined();
+        return card;
+    });
 }
 
 test("the feed omits hidden posts and the posts of blocked players", async () => {
@@ -30,6 +42,24 @@ test("the feed omits hidden posts and the posts of blocked players", async () =>
     await screen.findByText(visible.author.nickname);
     expect(screen.queryByText(hidden.title)).toBeNull();
     expect(screen.queryByText(blocked.title)).toBeNull();
+});
+
+test("a post that the moderator hides leaves the moderator's own feed", async () => {
+    const [moderator, reporter] = await Promise.all([createPlayer({ roles: ["moderator"] }), createPlayer()]);
+    const { title, postId } = await createAuthorWithPost({ category: "trade" });
+    await callOverHttp(reporter, "submitReport", { targetType: "post", targetId: postId, reason: "scam" });
+    const { config } = await renderApp({ player: moderator, path: "/community" });
+    await pressControl("Buy & sell", "radio");
+    await screen.findByText(title);
+    openLink(`${config.publicPagesUrl}/moderation`);
+    const reportCard = await findReportCard(title);
+
+    fireEvent.press(within(reportCard).getByRole("button", { name: "Hide" }));
+
+    await screen.findByText("Content taken down");
+    await pressControl("Back");
+    await screen.findByRole("radio", { name: "Buy & sell" });
+    await waitFor(() => expect(screen.queryByText(title)).not.toBeOnTheScreen());
 });
 
 test("a listed post opens without a connection", async () => {

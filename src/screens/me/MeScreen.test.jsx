@@ -2,6 +2,7 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { Share } from "react-native";
 import { createPlayer } from "../../../dev/seed/createPlayer.js";
 import { writeTitles } from "../../../functions/src/core/writeTitles.js";
+import { updateDocument } from "../../../tests/support/documents.js";
 import { setNetworkConnected } from "../../../tests/support/phone/deviceEvents.js";
 import { renderApp } from "../../../tests/support/phone/renderApp.jsx";
 
@@ -54,6 +55,18 @@ test("the leaderboard pins the own rank", async () => {
     await userEvent.press(await screen.findByRole("tab", { name: "Bottom" }));
 
     expect(await screen.findByLabelText("Rank 1, You, 0")).toBeOnTheScreen();
+});
+
+test("a leaderboard follows the user's own win", async () => {
+    // No other test gives a player this many wins, so the row is on the first page.
+    const player = await createPlayer({ wins: 9000 });
+    await renderApp({ player, path: "/leaderboards" });
+    await userEvent.press(await screen.findByRole("tab", { name: "Wins" }));
+    await screen.findByLabelText(new RegExp(`${player.nickname}, 9,000$`));
+
+    await updateDocument(`users/${player.userId}`, { wins: 9001 });
+
+    expect(await screen.findByLabelText(new RegExp(`${player.nickname}, 9,001$`))).toBeOnTheScreen();
 });
 
 test("another player's profile shows the head-to-head record", async () => {
