@@ -82,13 +82,16 @@ export function watchSession({ firebase, keychain }, onChange) {
             return;
         }
         if (storedSession) {
-            publishSession({ ...JSON.parse(storedSession), status: "ready", isServerReachable: true });
+            publishSession({ ...storedSession, status: "ready", isServerReachable: true });
         }
         stopWatchingAuth = onAuthStateChanged(firebase.auth, handleUser);
     }
 
     // Android cannot decrypt its keychain after some system changes, and the user must still be able to sign in.
-    keychain.getItem(SESSION_KEY).then(startWatching, () => startWatching(null));
+    keychain
+        .getItem(SESSION_KEY)
+        .then(JSON.parse)
+        .then(startWatching, () => startWatching(null));
 
     return () => {
         isStopped = true;

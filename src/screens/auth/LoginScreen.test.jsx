@@ -9,6 +9,7 @@ import { secureStoreItems } from "../../../tests/support/phone/fakeSecureStore.j
 import { renderApp } from "../../../tests/support/phone/renderApp.jsx";
 import { pressControl, submitLogin, typeText } from "../../../tests/support/phone/userActions.js";
 import { REQUEST_TIMEOUT_MS } from "../../data/core/requestErrors.js";
+import { createKeychain } from "../../services/keychain.js";
 import { getUserStorageKey } from "../../services/userStorage.js";
 
 jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn(async () => ({ type: "opened" })) }));
@@ -65,6 +66,14 @@ describe("the session", () => {
         expect([...secureStoreItems.values()].join("")).toContain("refreshToken");
         const storedItems = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
         expect(JSON.stringify(storedItems)).not.toMatch(new RegExp(`refreshToken|${player.email}`));
+    });
+
+    test("is read from the server when its copy in the keychain is damaged", async () => {
+        await createKeychain().setItem("spinward-session", '{"userId":');
+
+        await renderApp({ player: await createPlayer() });
+
+        expect(await screen.findByRole("tab", { name: "Board" })).toBeOnTheScreen();
     });
 
     test("is cleared from the keychain and AsyncStorage by signing out", async () => {
@@ -154,7 +163,7 @@ test.each([
         globalThis.fakeSignIn = { outcome: "cancelled" };
         await pressControl("Continue with LINE");
 
-        await waitFor(() => expect(screen.queryByText(expectedMessage)).toBeNull());
+        await waitFor(() => expect(screen.queryByText(expectedMessage)).not.toBeOnTheScreen());
         expect(await screen.findByRole("button", { name: "Continue with LINE", busy: false })).toBeEnabled();
     },
 );
