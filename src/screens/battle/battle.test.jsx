@@ -1,6 +1,7 @@
-import { MINUTE_MS } from "@spinward/domain";
+import { getPlayerStake, MINUTE_MS } from "@spinward/domain";
 import { act, screen } from "@testing-library/react-native";
 import { impactAsync } from "expo-haptics";
+import { useKeepAwake } from "expo-keep-awake";
 import { Linking, Platform } from "react-native";
 import { createFakeScanner } from "../../../dev/fakeScanner.js";
 import { createPlayer } from "../../../dev/seed/createPlayer.js";
@@ -17,6 +18,7 @@ import { pressControl, typeText } from "../../../tests/support/phone/userActions
 import { waitUntil } from "../../../tests/support/waitUntil.js";
 
 jest.mock("expo-haptics", () => ({ ...jest.requireActual("expo-haptics"), impactAsync: jest.fn() }));
+jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
 
 const flows = createMatchFlows(callOverHttp);
 
@@ -105,6 +107,70 @@ test("a stake above the balance is explained and kept", async () => {
 
     expect(await screen.findByText("That's more than you have.")).toBeOnTheScreen();
     expect(screen.getByLabelText("Your stake")).toHaveDisplayValue("１０１");
+});
+
+test("changing a confirmed stake withdraws its confirmation on the server", async () => {
+    const { matchId, host } = await flows.createConfirmedMatch();
+    await renderApp({ player: host });
+
+    await typeText("Your stake", "30");
+
+    await waitUntil(async () => !getPlayerStake(await readMatch(matchId), host.userId).isConfirmed);
+    expect(screen.getByRole("button", { name: "Start battle" })).toBeDisabled();
+});
+
+test("a changed target asks for the stake's confirmation again", async () => {
+    const { matchId, guest } = await flows.createConfirmedMatch();
+    await renderApp({ player: guest });
+
+    await pressControl("First to 7", "radio");
+
+    expect(await screen.findByRole("button", { name: "Confirm stake" })).toBeOnTheScreen();
+    expect((await readMatch(matchId)).targetPoints).toBe(7);
+});
+
+test.each([
+    ["hosting", flows.createWaitingMatch, "Cancel"],
+    ["scoring", flows.createLiveMatch, "Leave battle"],
+])("the screen stays awake while %s", async (_, createMatch, buttonName) => {
+    const { host } = await createMatch();
+    useKeepAwake.mockClear();
+
+    await renderApp({ player: host });
+
+    await screen.findByRole("button", { name: buttonName });
+    expect(useKeepAwake).toHaveBeenCalled();
+});
+
+test("a guest whose own phone is offline sees Reconnecting", async () => {
+    const { guest } = await flows.createLiveMatch();
+    await renderApp({ player: guest });
+    await screen.findByText("Ready to launch");
+
+    setNetworkConnected(false);
+
+    expect(await screen.findByText("Reconnecting")).toBeOnTheScreen();
+    expect(screen.getByText(/^Your phone is offline/)).toBeOnTheScreen();
+});
+
+test("a guest has no free exit while the host's heartbeat is stale", async () => {
+    const { matchId, guest } = await flows.createLiveMatch();
+    await ageMatch(matchId, MINUTE_MS);
+    await renderApp({ player: guest });
+    await screen.findByText(/phone is out of contact/);
+
+    await pressControl("Leave battle");
+
+    expect(await screen.findByText("Concede this battle?")).toBeOnTheScreen();
+});
+
+test("Done on the result leads to Me", async () => {
+    const { matchId, host } = await flows.createFinishedMatch();
+    await renderApp({ player: host, path: `/match/${matchId}` });
+
+    await pressControl("Done");
+
+    expect(await screen.findByRole("tab", { name: "Me", selected: true })).toBeOnTheScreen();
 });
 
 test("going back during a match asks first, and a concession shows the result", async () => {

@@ -4,6 +4,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createFakePushService } from "../../../dev/fakePush.js";
 import { createChallenge, createComment } from "../../../dev/seed/createChallenge.js";
 import { createPlayer } from "../../../dev/seed/createPlayer.js";
+import { writeBlock } from "../../../tests/support/board.js";
 import { readCollection, updateDocument } from "../../../tests/support/documents.js";
 import { setNetworkConnected } from "../../../tests/support/phone/deviceEvents.js";
 import { renderApp } from "../../../tests/support/phone/renderApp.jsx";
@@ -67,6 +68,30 @@ test("a note of 199 characters and an emoji is posted whole", async () => {
     expect(await screen.findByRole("button", { name: new RegExp(note) })).toBeOnTheScreen();
 });
 
+test("a challenge accepted in another city is listed under Mine", async () => {
+    const challengeId = await createChallenge({ authorId: player.userId, city: CITY, venue: "Lighthouse" });
+    await renderApp({
+        player: await createPlayer({ homeCity: "TW-KIN" }),
+        path: `/challenge/${challengeId}`,
+    });
+    await pressControl("Accept");
+    await screen.findByRole("button", { name: "Withdraw" });
+    await pressControl("Back");
+
+    await pressControl("Mine", "radio");
+
+    expect(await screen.findByRole("button", { name: /^Lighthouse/ })).toBeOnTheScreen();
+});
+
+test("the accepter's withdrawal reopens the challenge", async () => {
+    await openRivalChallenge();
+    await pressControl("Accept");
+
+    await pressControl("Withdraw");
+
+    expect(await screen.findByRole("button", { name: "Accept" })).toBeOnTheScreen();
+});
+
 test("an abusive comment is refused and stays in the field", async () => {
     const { commentInput } = await openRivalChallenge();
 
@@ -111,4 +136,13 @@ test("blocking the author hides the challenge and its comments", async () => {
 
     expect(await screen.findByRole("button", { name: "Unblock" })).toBeOnTheScreen();
     expect(screen.queryByText("Bring a stadium")).not.toBeOnTheScreen();
+});
+
+test("a player who is unblocked leaves the list of blocked players", async () => {
+    await writeBlock(player, await createPlayer({ nickname: "Ren" }));
+    await renderApp({ player, path: "/blocked-players" });
+
+    await pressControl("Unblock Ren");
+
+    expect(await screen.findByText("Nobody is blocked")).toBeOnTheScreen();
 });

@@ -112,6 +112,15 @@ test("3 or 257 names get an error, and the list is kept", async () => {
     }
 });
 
+test("equal names in a pasted list stay separate players, with a warning", async () => {
+    await renderApp({ player: await createPlayer(), path: "/bracket-setup" });
+
+    fireEvent.changeText(await screen.findByLabelText("Player names"), "小明、小明、A、B");
+
+    expect(await screen.findByText(/^Listed more than once: 小明\./)).toBeOnTheScreen();
+    expect(screen.getByText("4 slots, no byes")).toBeOnTheScreen();
+});
+
 test("the grid shows placeholders, and follows the owner's rename of a player", async () => {
     const player = await createPlayer();
     await openBracket({ ownerId: player.userId, player, results: RESULTS.slice(0, 1) });

@@ -181,3 +181,14 @@ test("Start over empties the form and deletes the draft's uploads", async () => 
     expect(screen.getByLabelText("Title")).toHaveDisplayValue("");
     expect(mediaStore.remove).toHaveBeenCalledWith("a.jpg");
 });
+
+test.each([
+    [[], 0],
+    [["official"], 1],
+])("with the roles %j the official category is offered %i times", async (roles, expectedCount) => {
+    await renderApp({ player: await createPlayer({ roles }), path: "/compose" });
+
+    await screen.findByLabelText("Title");
+
+    expect(screen.queryAllByRole("radio", { name: "Official events" })).toHaveLength(expectedCount);
+});

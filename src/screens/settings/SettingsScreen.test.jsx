@@ -1,8 +1,10 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createPlayer } from "../../../dev/seed/createPlayer.js";
 import { readDocument } from "../../../tests/support/documents.js";
+import { secureStoreItems } from "../../../tests/support/phone/fakeSecureStore.js";
 import { renderApp } from "../../../tests/support/phone/renderApp.jsx";
-import { pressControl } from "../../../tests/support/phone/userActions.js";
+import { pressControl, typeText } from "../../../tests/support/phone/userActions.js";
+import { updateStoredReceipts } from "../../services/receiptStorage.js";
 
 test("a new nickname is saved and shown on return", async () => {
     const player = await createPlayer();
@@ -37,4 +39,17 @@ test.each([
     await screen.findByText("Blocked players");
 
     expect(screen.queryAllByText("Moderation queue")).toHaveLength(expectedCount);
+});
+
+test("deleting the account empties the keychain, uncredited receipts included", async () => {
+    const player = await createPlayer();
+    const { keychain } = await renderApp({ player, path: "/settings/delete-account" });
+    await typeText("Type DELETE to confirm", "DELETE");
+    const receipt = { store: "appStore", productId: "unknown", storeTransactionId: "1", failureReason: null };
+    await updateStoredReceipts(keychain, player.userId, () => [receipt]);
+
+    await pressControl("Delete my account");
+
+    await screen.findByText("Your account has been deleted");
+    await waitFor(() => expect([...secureStoreItems.keys()]).toEqual([]));
 });
