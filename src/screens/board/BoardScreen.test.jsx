@@ -8,7 +8,7 @@ import { writeBlock } from "../../../tests/support/board.js";
 import { readCollection, updateDocument } from "../../../tests/support/documents.js";
 import { setNetworkConnected } from "../../../tests/support/phone/deviceEvents.js";
 import { renderApp } from "../../../tests/support/phone/renderApp.jsx";
-import { pressControl } from "../../../tests/support/phone/userActions.js";
+import { pressControl, typeText } from "../../../tests/support/phone/userActions.js";
 
 // The presets share one project, so a test lists only its own player's challenges, outside Taipei.
 const CITY = "TW-LIE";
@@ -60,7 +60,7 @@ test("a note of 199 characters and an emoji is posted whole", async () => {
     const note = `${player.userId.padEnd(199, "陀")}😈`;
     await renderApp({ player, path: "/challenges/new" });
 
-    fireEvent.changeText(await screen.findByLabelText("Venue"), "Harbour");
+    await typeText("Venue", "Harbour");
     fireEvent.changeText(screen.getByLabelText("Note (optional)"), note);
     expect(screen.getByText("200/200")).toBeOnTheScreen();
     await pressControl("Post challenge");

@@ -6,7 +6,7 @@ import { createPlayer } from "../../../dev/seed/createPlayer.js";
 import { createTournament } from "../../../dev/seed/createTournament.js";
 import { readDocument, updateDocument } from "../../../tests/support/documents.js";
 import { renderApp } from "../../../tests/support/phone/renderApp.jsx";
-import { pressControl } from "../../../tests/support/phone/userActions.js";
+import { pressControl, typeText } from "../../../tests/support/phone/userActions.js";
 import { PAGE_SIZE } from "../../data/core/serverQueries.js";
 
 async function renderOwnTournament(fields) {
@@ -22,7 +22,7 @@ test("the organiser's edit of a published tournament is saved", async () => {
     await pressControl("More actions");
     await pressControl("Edit tournament");
 
-    fireEvent.changeText(await screen.findByLabelText("Prizes"), " A trophy ");
+    await typeText("Prizes", " A trophy ");
     await pressControl("Save");
 
     await screen.findByText("Changes saved");
@@ -60,7 +60,7 @@ test("an entrant who leaves returns to an Events tab without the tournament", as
 test("a draft is saved without any diamonds and appears in the list", async () => {
     await renderApp({ player: await createPlayer(), path: "/tournament-editor" });
 
-    fireEvent.changeText(await screen.findByLabelText("Name"), "Spring Open");
+    await typeText("Name", "Spring Open");
     await pressControl("Save draft");
 
     expect(await screen.findByRole("button", { name: /^Spring Open, Draft/ })).toBeOnTheScreen();

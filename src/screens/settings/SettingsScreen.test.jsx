@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { createPlayer } from "../../../dev/seed/createPlayer.js";
 import { readDocument } from "../../../tests/support/documents.js";
 import { secureStoreItems } from "../../../tests/support/phone/fakeSecureStore.js";
@@ -11,7 +11,7 @@ test("a new nickname is saved and shown on return", async () => {
     await renderApp({ player, path: "/settings" });
 
     await pressControl("Edit profile");
-    fireEvent.changeText(await screen.findByLabelText("Nickname"), " 小美 ");
+    await typeText("Nickname", " 小美 ");
     await pressControl("Save");
 
     expect(await screen.findByRole("button", { name: "Blocked players" })).toBeOnTheScreen();
