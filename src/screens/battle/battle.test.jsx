@@ -1,18 +1,24 @@
-import { MINUTE_MS } from "@spinward/domain";
+import { getPlayerStake, MINUTE_MS } from "@spinward/domain";
 import { act, screen } from "@testing-library/react-native";
 import { impactAsync } from "expo-haptics";
+import { useKeepAwake } from "expo-keep-awake";
 import { Linking, Platform } from "react-native";
 import { createFakeScanner } from "../../../dev/fakeScanner.js";
 import { createPlayer } from "../../../dev/seed/createPlayer.js";
 import { callOverHttp } from "../../../tests/support/callOverHttp.js";
 import { readDocument } from "../../../tests/support/documents.js";
 import { ageMatch, createMatchFlows, readMatch } from "../../../tests/support/matchFlows.js";
-import { pressAndroidBack, setNetworkConnected } from "../../../tests/support/phone/deviceEvents.js";
+import {
+    pressAndroidBack,
+    setAppState,
+    setNetworkConnected,
+} from "../../../tests/support/phone/deviceEvents.js";
 import { renderApp } from "../../../tests/support/phone/renderApp.jsx";
 import { pressControl, typeText } from "../../../tests/support/phone/userActions.js";
 import { waitUntil } from "../../../tests/support/waitUntil.js";
 
 jest.mock("expo-haptics", () => ({ ...jest.requireActual("expo-haptics"), impactAsync: jest.fn() }));
+jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
 
 const flows = createMatchFlows(callOverHttp);
 
@@ -70,6 +76,18 @@ test("with the camera denied, Settings is offered and a typed code joins", async
     expect(await screen.findByText("Set the stake")).toBeOnTheScreen();
 });
 
+test("camera access granted in Settings opens the scanner on return", async () => {
+    const scanner = createFakeScanner({ permission: { status: "denied", canAskAgain: false } });
+    await renderApp({ player: await createPlayer(), path: "/join-battle", services: { scanner } });
+    await pressControl("Open Settings");
+    setAppState("background");
+    scanner.getPermission = async () => ({ status: "granted", canAskAgain: true });
+
+    setAppState("active");
+
+    expect(await screen.findByText("Point the camera at the QR code")).toBeOnTheScreen();
+});
+
 test("going back from the host's QR code cancels the code", async () => {
     const { matchId, host } = await flows.createWaitingMatch();
     await renderApp({ player: host, path: "/battle" });
@@ -89,6 +107,70 @@ test("a stake above the balance is explained and kept", async () => {
 
     expect(await screen.findByText("That's more than you have.")).toBeOnTheScreen();
     expect(screen.getByLabelText("Your stake")).toHaveDisplayValue("１０１");
+});
+
+test("changing a confirmed stake withdraws its confirmation on the server", async () => {
+    const { matchId, host } = await flows.createConfirmedMatch();
+    await renderApp({ player: host });
+
+    await typeText("Your stake", "30");
+
+    await waitUntil(async () => !getPlayerStake(await readMatch(matchId), host.userId).isConfirmed);
+    expect(screen.getByRole("button", { name: "Start battle" })).toBeDisabled();
+});
+
+test("a changed target asks for the stake's confirmation again", async () => {
+    const { matchId, guest } = await flows.createConfirmedMatch();
+    await renderApp({ player: guest });
+
+    await pressControl("First to 7", "radio");
+
+    expect(await screen.findByRole("button", { name: "Confirm stake" })).toBeOnTheScreen();
+    expect((await readMatch(matchId)).targetPoints).toBe(7);
+});
+
+test.each([
+    ["hosting", flows.createWaitingMatch, "Cancel"],
+    ["scoring", flows.createLiveMatch, "Leave battle"],
+])("the screen stays awake while %s", async (_, createMatch, buttonName) => {
+    const { host } = await createMatch();
+    useKeepAwake.mockClear();
+
+    await renderApp({ player: host });
+
+    await screen.findByRole("button", { name: buttonName });
+    expect(useKeepAwake).toHaveBeenCalled();
+});
+
+test("a guest whose own phone is offline sees Reconnecting", async () => {
+    const { guest } = await flows.createLiveMatch();
+    await renderApp({ player: guest });
+    await screen.findByText("Ready to launch");
+
+    setNetworkConnected(false);
+
+    expect(await screen.findByText("Reconnecting")).toBeOnTheScreen();
+    expect(screen.getByText(/^Your phone is offline/)).toBeOnTheScreen();
+});
+
+test("a guest has no free exit while the host's heartbeat is stale", async () => {
+    const { matchId, guest } = await flows.createLiveMatch();
+    await ageMatch(matchId, MINUTE_MS);
+    await renderApp({ player: guest });
+    await screen.findByText(/phone is out of contact/);
+
+    await pressControl("Leave battle");
+
+    expect(await screen.findByText("Concede this battle?")).toBeOnTheScreen();
+});
+
+test("Done on the result leads to Me", async () => {
+    const { matchId, host } = await flows.createFinishedMatch();
+    await renderApp({ player: host, path: `/match/${matchId}` });
+
+    await pressControl("Done");
+
+    expect(await screen.findByRole("tab", { name: "Me", selected: true })).toBeOnTheScreen();
 });
 
 test("going back during a match asks first, and a concession shows the result", async () => {

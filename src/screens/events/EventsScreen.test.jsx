@@ -1,3 +1,4 @@
+import { FlashList } from "@shopify/flash-list";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createFakeScanner } from "../../../dev/fakeScanner.js";
@@ -5,7 +6,8 @@ import { createPlayer } from "../../../dev/seed/createPlayer.js";
 import { createTournament } from "../../../dev/seed/createTournament.js";
 import { readDocument, updateDocument } from "../../../tests/support/documents.js";
 import { renderApp } from "../../../tests/support/phone/renderApp.jsx";
-import { pressControl } from "../../../tests/support/phone/userActions.js";
+import { pressControl, typeText } from "../../../tests/support/phone/userActions.js";
+import { PAGE_SIZE } from "../../data/core/serverQueries.js";
 
 async function renderOwnTournament(fields) {
     const player = await createPlayer();
@@ -20,7 +22,7 @@ test("the organiser's edit of a published tournament is saved", async () => {
     await pressControl("More actions");
     await pressControl("Edit tournament");
 
-    fireEvent.changeText(await screen.findByLabelText("Prizes"), " A trophy ");
+    await typeText("Prizes", " A trophy ");
     await pressControl("Save");
 
     await screen.findByText("Changes saved");
@@ -58,7 +60,7 @@ test("an entrant who leaves returns to an Events tab without the tournament", as
 test("a draft is saved without any diamonds and appears in the list", async () => {
     await renderApp({ player: await createPlayer(), path: "/tournament-editor" });
 
-    fireEvent.changeText(await screen.findByLabelText("Name"), "Spring Open");
+    await typeText("Name", "Spring Open");
     await pressControl("Save draft");
 
     expect(await screen.findByRole("button", { name: /^Spring Open, Draft/ })).toBeOnTheScreen();
@@ -86,6 +88,25 @@ test("a tournament that its organiser finishes moves to Finished", async () => {
     await updateDocument(`tournaments/${tournamentId}`, { status: "finished" });
 
     expect(await screen.findByRole("button", { name: /^Club Cup, Finished/ })).toBeOnTheScreen();
+});
+
+test("open tournaments are read a page at a time, and the finished ones follow the last page", async () => {
+    const player = await createPlayer();
+    const organiserId = player.userId;
+    await createTournament({ organiserId, status: "finished" });
+    await Promise.all(
+        Array.from({ length: PAGE_SIZE + 2 }, () => createTournament({ organiserId, status: "draft" })),
+    );
+    await renderApp({ player, path: "/events" });
+    await screen.findByText("Organising");
+    const getListedStatuses = () => screen.UNSAFE_getByType(FlashList).props.data.map(({ status }) => status);
+    expect(getListedStatuses()).toEqual(Array(PAGE_SIZE).fill("draft"));
+
+    fireEvent(screen.getByText("Organising"), "endReached");
+
+    await waitFor(() =>
+        expect(getListedStatuses()).toEqual([...Array(PAGE_SIZE + 2).fill("draft"), "finished"]),
+    );
 });
 
 test("the scanner explains a foreign QR code, then joins with a tournament's", async () => {
