@@ -133,7 +133,11 @@ export default defineConfig([
     restrictImports(["functions/**"], [DEV_IMPORTS]),
     restrictImports(
         ["functions/domain/**"],
-        [DEV_IMPORTS, { regex: "^(react|expo|@?firebase|node:)|/src/", message: "The domain is pure." }],
+        [
+            DEV_IMPORTS,
+            { regex: "^(react|expo|@?firebase|node:)|/src/", message: "The domain is pure." },
+            { regex: "^zod(?!/v3$)", message: "Import zod/v3: the other entries add 0.5 MB to the app." },
+        ],
     ),
     {
         files: ["functions/**"],
