@@ -16,4 +16,9 @@ config.resolver.resolveRequest = (context, moduleName, platform) =>
         platform,
     );
 
+// A module is evaluated at its first use instead of at launch.
+config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

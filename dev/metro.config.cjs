@@ -7,5 +7,6 @@ const config = getDefaultConfig(__dirname);
 // The app's source is in the repository root, outside this project root.
 config.watchFolders = [path.resolve(__dirname, "..")];
 config.resolver.resolveRequest = productionConfig.resolver.resolveRequest;
+config.transformer.getTransformOptions = productionConfig.transformer.getTransformOptions;
 
 module.exports = config;

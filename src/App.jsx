@@ -3,6 +3,7 @@ import { useFonts } from "expo-font";
 import { preventAutoHideAsync as holdSplashScreen } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
+import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
@@ -12,7 +13,7 @@ import FlashHost from "./components/layout/FlashHost.jsx";
 import SessionProvider from "./components/layout/SessionProvider.jsx";
 import { ServicesContext } from "./context/services.js";
 import { createQueryClient } from "./data/core/queryClient.js";
-import { restoreLanguage } from "./locales/i18n.js";
+import { i18n, restoreLanguage } from "./locales/i18n.js";
 import RootNavigator from "./navigation/RootNavigator.jsx";
 import { FONT_SOURCES } from "./theme/fonts.js";
 
@@ -32,19 +33,23 @@ export default function App({ services }) {
 
     return (
         <GestureHandlerRootView>
-            <SafeAreaProvider>
-                <StatusBar style="light" />
-                <ErrorBoundary>
-                    <ServicesContext value={services}>
-                        <QueryClientProvider client={queryClient}>
-                            <SessionProvider>
-                                <ScoreQueueProvider>{canRenderText && <RootNavigator />}</ScoreQueueProvider>
-                            </SessionProvider>
-                        </QueryClientProvider>
-                    </ServicesContext>
-                </ErrorBoundary>
-                <FlashHost />
-            </SafeAreaProvider>
+            <I18nextProvider i18n={i18n}>
+                <SafeAreaProvider>
+                    <StatusBar style="light" />
+                    <ErrorBoundary>
+                        <ServicesContext value={services}>
+                            <QueryClientProvider client={queryClient}>
+                                <SessionProvider>
+                                    <ScoreQueueProvider>
+                                        {canRenderText && <RootNavigator />}
+                                    </ScoreQueueProvider>
+                                </SessionProvider>
+                            </QueryClientProvider>
+                        </ServicesContext>
+                    </ErrorBoundary>
+                    <FlashHost />
+                </SafeAreaProvider>
+            </I18nextProvider>
         </GestureHandlerRootView>
     );
 }

@@ -11,7 +11,7 @@ import { checkPortsAvailable } from "./prerequisites.js";
 
 const OUTPUT_DIRECTORY = resolvePath("dev/dist");
 const SOURCE_DIRECTORIES = ["src", "assets", "functions/domain", "dev"];
-const CONFIG_FILES = ["app.config.js", "babel.config.cjs", "package-lock.json"];
+const CONFIG_FILES = ["app.config.js", "babel.config.cjs", "metro.config.cjs", "package-lock.json"];
 
 function hashSources() {
     const filePaths = [
