@@ -3,13 +3,12 @@ import { loginSchema } from "@spinward/domain";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
-import EmailField from "../../components/auth/EmailField.jsx";
+import CredentialFields from "../../components/auth/CredentialFields.jsx";
 import ErrorNotice from "../../components/auth/ErrorNotice.jsx";
 import LegalLinks from "../../components/auth/LegalLinks.jsx";
 import ProviderButton from "../../components/auth/ProviderButton.jsx";
 import AppText from "../../components/common/AppText.jsx";
 import BrandMark from "../../components/common/BrandMark.jsx";
-import FormTextField from "../../components/common/FormTextField.jsx";
 import PillButton from "../../components/common/PillButton.jsx";
 import SurfaceCard from "../../components/common/SurfaceCard.jsx";
 import ScreenLayout from "../../components/layout/ScreenLayout.jsx";
@@ -53,17 +52,8 @@ export default function LoginScreen({ navigation }) {
                 </AppText>
             </View>
             <SurfaceCard>
-                <EmailField
-                    control={form.control}
-                    returnKeyType="next"
-                    submitBehavior="submit"
-                    onSubmitEditing={() => form.setFocus("password")}
-                />
-                <FormTextField
-                    password
-                    control={form.control}
-                    name="password"
-                    label={t("accounts.password")}
+                <CredentialFields
+                    form={form}
                     autoComplete="current-password"
                     returnKeyType="go"
                     onSubmitEditing={handleEmailSignIn}

@@ -2,10 +2,9 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { PASSWORD_MIN_LENGTH, registrationSchema } from "@spinward/domain";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import EmailField from "../../components/auth/EmailField.jsx";
+import CredentialFields from "../../components/auth/CredentialFields.jsx";
 import NewProfileSection from "../../components/auth/NewProfileSection.jsx";
 import { NEW_PROFILE_DEFAULTS, setRequestError } from "../../components/auth/newProfileForm.js";
-import FormTextField from "../../components/common/FormTextField.jsx";
 import SurfaceCard from "../../components/common/SurfaceCard.jsx";
 import ScreenLayout from "../../components/layout/ScreenLayout.jsx";
 import DiscardSheet from "../../components/modals/DiscardSheet.jsx";
@@ -28,17 +27,8 @@ export default function RegisterScreen() {
     return (
         <ScreenLayout scroll title={t("accounts.register.title")}>
             <SurfaceCard>
-                <EmailField
-                    control={form.control}
-                    returnKeyType="next"
-                    submitBehavior="submit"
-                    onSubmitEditing={() => form.setFocus("password")}
-                />
-                <FormTextField
-                    password
-                    control={form.control}
-                    name="password"
-                    label={t("accounts.password")}
+                <CredentialFields
+                    form={form}
                     hint={t("accounts.register.passwordHint", { limit: PASSWORD_MIN_LENGTH })}
                     autoComplete="new-password"
                     returnKeyType="next"
