@@ -1,9 +1,6 @@
-import { useIsFocused } from "@react-navigation/native";
 import { canMarkPostSold } from "@spinward/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
-import { Portal } from "react-native-paper";
 
 import { getServerTime } from "../../data/core/serverTime.js";
 import { formatDayAndTime } from "../../utils/formatting.js";
@@ -12,18 +9,17 @@ import NoticeStrip from "../common/NoticeStrip.jsx";
 import SurfaceCard from "../common/SurfaceCard.jsx";
 import ImageGrid from "../media/ImageGrid.jsx";
 import ImageViewer from "../media/ImageViewer.jsx";
+import DialogPortal from "../modals/DialogPortal.jsx";
 import HiddenContentNotice from "../moderation/HiddenContentNotice.jsx";
 import PostHeader from "./PostHeader.jsx";
 
 /** A whole post. Its images open the viewer. */
 export default function PostArticle({ post }) {
     const { t } = useTranslation();
-    const isFocused = useIsFocused();
     // The viewer keeps the URLs that it opened with, so a live edit cannot remove the current page.
     const [viewerProps, setViewerProps] = useState(null);
 
     function handleImagePress(initialIndex) {
-        Keyboard.dismiss();
         setViewerProps({ urls: post.imageUrls, initialIndex });
     }
 
@@ -48,10 +44,10 @@ export default function PostArticle({ post }) {
                     message={t("community.detail.tradeNotice")}
                 />
             )}
-            {isFocused && viewerProps && (
-                <Portal>
+            {viewerProps && (
+                <DialogPortal>
                     <ImageViewer {...viewerProps} onClose={() => setViewerProps(null)} />
-                </Portal>
+                </DialogPortal>
             )}
         </SurfaceCard>
     );

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Portal } from "react-native-paper";
 
 import { applyOpacity } from "../../theme/colorMath.js";
 import { colors, radii, spacing } from "../../theme/theme.js";
@@ -10,6 +9,7 @@ import GradientFill from "../common/GradientFill.jsx";
 import PressableSurface from "../common/PressableSurface.jsx";
 import { useIsCompactScreen } from "../layout/useIsCompactScreen.js";
 import ImageViewer from "../media/ImageViewer.jsx";
+import DialogPortal from "../modals/DialogPortal.jsx";
 import TournamentPoster from "./TournamentPoster.jsx";
 import TournamentStatusBadge from "./TournamentStatusBadge.jsx";
 import { useTournamentSummary } from "./useTournamentSummary.js";
@@ -64,9 +64,9 @@ export default function TournamentHero({ tournament }) {
                 />
             )}
             {posterUrl && isViewerOpen && (
-                <Portal>
+                <DialogPortal>
                     <ImageViewer urls={[posterUrl]} initialIndex={0} onClose={() => setIsViewerOpen(false)} />
-                </Portal>
+                </DialogPortal>
             )}
         </View>
     );

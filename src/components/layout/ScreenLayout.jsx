@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, spacing } from "../../theme/theme.js";
+import CoverableView from "../modals/CoverableView.jsx";
 import OfflineStrip from "./OfflineStrip.jsx";
 import ScreenScrollView from "./ScreenScrollView.jsx";
 import StackHeader from "./StackHeader.jsx";
@@ -61,7 +62,7 @@ export default function ScreenLayout({
     }
 
     return (
-        <View style={styles.screen}>
+        <CoverableView style={styles.screen}>
             <StadiumBackdrop variant={backdrop} topInset={insets.top} />
             <KeyboardAvoidingView
                 behavior="padding"
@@ -101,7 +102,7 @@ export default function ScreenLayout({
                     {footer ? <View style={styles.footer}>{footer}</View> : null}
                 </View>
             </KeyboardAvoidingView>
-        </View>
+        </CoverableView>
     );
 }
 

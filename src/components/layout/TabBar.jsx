@@ -3,6 +3,7 @@ import { colors, radii, spacing } from "../../theme/theme.js";
 import AppIcon from "../common/AppIcon.jsx";
 import AppText from "../common/AppText.jsx";
 import PressableSurface from "../common/PressableSurface.jsx";
+import CoverableView from "../modals/CoverableView.jsx";
 
 /** The `tabBar` of the bottom tabs. It reads each route's `title` and `tabBarIconName` options. */
 export default function TabBar({ state, descriptors, navigation, insets }) {
@@ -14,7 +15,10 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
     }
 
     return (
-        <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
+        <CoverableView
+            role="tablist"
+            style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
+        >
             {state.routes.map((route, index) => {
                 const { title, tabBarIconName } = descriptors[route.key].options;
                 const isSelected = index === state.index;
@@ -44,7 +48,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
                     </PressableSurface>
                 );
             })}
-        </View>
+        </CoverableView>
     );
 }
 

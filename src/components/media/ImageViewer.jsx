@@ -13,7 +13,7 @@ import RemoteImage from "./RemoteImage.jsx";
 import { useViewerGestures } from "./useViewerGestures.js";
 import { getContainedSize } from "./viewerGeometry.js";
 
-/** Shows `urls` full screen, with swipe and zoom. Render it in a `Portal` while it is open. */
+/** Shows `urls` full screen, with swipe and zoom. Render it in a `DialogPortal` while it is open. */
 export default function ImageViewer({ urls, initialIndex, onClose }) {
     const { t } = useTranslation();
     const insets = useSafeAreaInsets();
