@@ -5,8 +5,7 @@ import { View } from "react-native";
 import EmptyState from "../common/EmptyState.jsx";
 import MenuCard from "../common/MenuCard.jsx";
 import SectionHeader from "../common/SectionHeader.jsx";
-import SkeletonGroup from "../common/SkeletonGroup.jsx";
-import SkeletonRow from "../common/SkeletonRow.jsx";
+import SkeletonList from "../common/SkeletonList.jsx";
 import MatchRow from "../entities/MatchRow.jsx";
 import QueryBoundary from "../layout/QueryBoundary.jsx";
 
@@ -35,15 +34,7 @@ export default function RecentMatches({ query }) {
                 actionLabel={t("common.seeAll")}
                 onAction={() => navigation.navigate("MatchHistory")}
             />
-            <QueryBoundary
-                compact
-                query={query}
-                skeleton={
-                    <SkeletonGroup>
-                        <SkeletonRow />
-                    </SkeletonGroup>
-                }
-            >
+            <QueryBoundary compact query={query} skeleton={<SkeletonList />}>
                 {renderMatches}
             </QueryBoundary>
         </View>

@@ -4,6 +4,7 @@ import { useSession } from "../../context/session.js";
 import { omitUnconfirmedData } from "../../data/core/liveQueries.js";
 import { usePost } from "../../data/posts.js";
 import RemovedState from "../common/RemovedState.jsx";
+import SkeletonForm from "../common/SkeletonForm.jsx";
 import QueryBoundary from "../layout/QueryBoundary.jsx";
 import ScreenLayout from "../layout/ScreenLayout.jsx";
 import EditPostForm from "./EditPostForm.jsx";
@@ -18,7 +19,9 @@ export default function EditPostComposer({ postId }) {
     }
     return (
         <ScreenLayout scroll header="close" title={t("community.detail.edit")}>
-            <QueryBoundary query={postQuery}>{() => <RemovedState />}</QueryBoundary>
+            <QueryBoundary query={postQuery} skeleton={<SkeletonForm />}>
+                {() => <RemovedState />}
+            </QueryBoundary>
         </ScreenLayout>
     );
 }

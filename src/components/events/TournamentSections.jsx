@@ -8,8 +8,7 @@ import CardSegment from "../common/CardSegment.jsx";
 import ChipRow from "../common/ChipRow.jsx";
 import EmptyState from "../common/EmptyState.jsx";
 import FilterChip from "../common/FilterChip.jsx";
-import SkeletonGroup from "../common/SkeletonGroup.jsx";
-import SkeletonRow from "../common/SkeletonRow.jsx";
+import SkeletonList from "../common/SkeletonList.jsx";
 import PagedList from "../layout/PagedList.jsx";
 import EntrantRow from "./EntrantRow.jsx";
 import RemoveEntrantSheet from "./RemoveEntrantSheet.jsx";
@@ -78,11 +77,7 @@ export default function TournamentSections({ tournament, standingsQuery, header,
                         </ChipRow>
                     </>
                 }
-                skeleton={
-                    <SkeletonGroup count={4}>
-                        <SkeletonRow />
-                    </SkeletonGroup>
-                }
+                skeleton={<SkeletonList count={4} />}
                 empty={
                     staticContent ?? (
                         <EmptyState

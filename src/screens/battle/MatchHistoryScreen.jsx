@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import EmptyState from "../../components/common/EmptyState.jsx";
 import MenuCard from "../../components/common/MenuCard.jsx";
-import SkeletonGroup from "../../components/common/SkeletonGroup.jsx";
-import SkeletonRow from "../../components/common/SkeletonRow.jsx";
+import SkeletonList from "../../components/common/SkeletonList.jsx";
 import MatchRow from "../../components/entities/MatchRow.jsx";
 import PagedList from "../../components/layout/PagedList.jsx";
 import ScreenLayout from "../../components/layout/ScreenLayout.jsx";
@@ -32,11 +31,7 @@ export default function MatchHistoryScreen({ navigation }) {
                 query={history}
                 renderItem={renderMatch}
                 gap={spacing.sm}
-                skeleton={
-                    <SkeletonGroup count={6}>
-                        <SkeletonRow />
-                    </SkeletonGroup>
-                }
+                skeleton={<SkeletonList count={6} />}
                 empty={
                     <EmptyState
                         title={t("battle.history.emptyTitle")}

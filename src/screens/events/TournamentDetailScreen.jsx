@@ -2,8 +2,6 @@ import { useTranslation } from "react-i18next";
 
 import RemovedState from "../../components/common/RemovedState.jsx";
 import RoundIconButton from "../../components/common/RoundIconButton.jsx";
-import SkeletonCard from "../../components/common/SkeletonCard.jsx";
-import SkeletonGroup from "../../components/common/SkeletonGroup.jsx";
 import ChampionCard from "../../components/events/ChampionCard.jsx";
 import OwnEntryTiles from "../../components/events/OwnEntryTiles.jsx";
 import TournamentFooter from "../../components/events/TournamentFooter.jsx";
@@ -11,13 +9,12 @@ import TournamentHero from "../../components/events/TournamentHero.jsx";
 import TournamentInviteSheet from "../../components/events/TournamentInviteSheet.jsx";
 import TournamentMenu from "../../components/events/TournamentMenu.jsx";
 import TournamentSections from "../../components/events/TournamentSections.jsx";
+import TournamentSkeleton from "../../components/events/TournamentSkeleton.jsx";
 import QueryBoundary from "../../components/layout/QueryBoundary.jsx";
 import ScreenLayout from "../../components/layout/ScreenLayout.jsx";
 import { useSession } from "../../context/session.js";
 import { useBracketList } from "../../data/brackets/brackets.js";
 import { useTournament, useTournamentStandings } from "../../data/tournaments.js";
-
-const SKELETON_POSTER_HEIGHT = 120;
 
 export default function TournamentDetailScreen({ navigation, route }) {
     const { t } = useTranslation();
@@ -62,11 +59,7 @@ export default function TournamentDetailScreen({ navigation, route }) {
         >
             <QueryBoundary
                 query={{ ...tournamentQuery, refetch: handleRefresh }}
-                skeleton={
-                    <SkeletonGroup count={2}>
-                        <SkeletonCard imageHeight={SKELETON_POSTER_HEIGHT} />
-                    </SkeletonGroup>
-                }
+                skeleton={<TournamentSkeleton />}
                 removed={
                     <RemovedState
                         title={t("events.detail.closedTitle")}

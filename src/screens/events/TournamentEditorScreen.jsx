@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import SkeletonForm from "../../components/common/SkeletonForm.jsx";
 import TournamentEditor from "../../components/events/TournamentEditor.jsx";
 import QueryBoundary from "../../components/layout/QueryBoundary.jsx";
 import ScreenLayout from "../../components/layout/ScreenLayout.jsx";
@@ -19,7 +20,7 @@ export default function TournamentEditorScreen({ route }) {
     // To anyone but its organiser, a tournament that has loaded counts as removed.
     return (
         <ScreenLayout header="close" backdrop="tournament" title={t("events.menu.edit")}>
-            <QueryBoundary query={{ ...query, data: query.data && null }} />
+            <QueryBoundary query={{ ...query, data: query.data && null }} skeleton={<SkeletonForm />} />
         </ScreenLayout>
     );
 }

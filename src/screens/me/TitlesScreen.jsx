@@ -1,9 +1,7 @@
 import { useTranslation } from "react-i18next";
 import AppText from "../../components/common/AppText.jsx";
 import EmptyState from "../../components/common/EmptyState.jsx";
-import SkeletonGroup from "../../components/common/SkeletonGroup.jsx";
-import SkeletonRow from "../../components/common/SkeletonRow.jsx";
-import SurfaceCard from "../../components/common/SurfaceCard.jsx";
+import SkeletonList from "../../components/common/SkeletonList.jsx";
 import PagedList from "../../components/layout/PagedList.jsx";
 import ScreenLayout from "../../components/layout/ScreenLayout.jsx";
 import BalanceCard from "../../components/me/BalanceCard.jsx";
@@ -27,13 +25,7 @@ export default function TitlesScreen() {
                         <AppText color={colors.onSurfaceVariant}>{t("me.titles.intro")}</AppText>
                     </>
                 }
-                skeleton={
-                    <SkeletonGroup count={5}>
-                        <SurfaceCard>
-                            <SkeletonRow />
-                        </SurfaceCard>
-                    </SkeletonGroup>
-                }
+                skeleton={<SkeletonList count={5} />}
                 empty={
                     <EmptyState
                         compact

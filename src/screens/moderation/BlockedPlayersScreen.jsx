@@ -2,8 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import AppText from "../../components/common/AppText.jsx";
 import EmptyState from "../../components/common/EmptyState.jsx";
-import SkeletonGroup from "../../components/common/SkeletonGroup.jsx";
-import SkeletonRow from "../../components/common/SkeletonRow.jsx";
+import SkeletonList from "../../components/common/SkeletonList.jsx";
 import { showErrorMessage, showFlashMessage } from "../../components/layout/flashMessages.js";
 import PagedList from "../../components/layout/PagedList.jsx";
 import ScreenLayout from "../../components/layout/ScreenLayout.jsx";
@@ -41,11 +40,7 @@ export default function BlockedPlayersScreen() {
                         onAction={() => unblockUser.mutate(id)}
                     />
                 )}
-                skeleton={
-                    <SkeletonGroup>
-                        <SkeletonRow />
-                    </SkeletonGroup>
-                }
+                skeleton={<SkeletonList />}
                 empty={
                     <EmptyState
                         icon="account-heart-outline"

@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 import AppText from "../../components/common/AppText.jsx";
 import EmptyState from "../../components/common/EmptyState.jsx";
 import RoundIconButton from "../../components/common/RoundIconButton.jsx";
-import SkeletonGroup from "../../components/common/SkeletonGroup.jsx";
-import SkeletonRow from "../../components/common/SkeletonRow.jsx";
+import SkeletonList from "../../components/common/SkeletonList.jsx";
 import { showErrorMessage } from "../../components/layout/flashMessages.js";
 import PagedList from "../../components/layout/PagedList.jsx";
 import ScreenLayout from "../../components/layout/ScreenLayout.jsx";
@@ -67,11 +66,7 @@ export default function NotificationsScreen({ navigation }) {
                 renderItem={({ item }) => (
                     <NotificationRow notification={item} now={now} onPress={() => handleOpen(item)} />
                 )}
-                skeleton={
-                    <SkeletonGroup count={6}>
-                        <SkeletonRow />
-                    </SkeletonGroup>
-                }
+                skeleton={<SkeletonList count={6} />}
                 empty={
                     <EmptyState
                         icon="bell-outline"

@@ -7,8 +7,7 @@ import CardSegment from "../../components/common/CardSegment.jsx";
 import EmptyState from "../../components/common/EmptyState.jsx";
 import NoticeStrip from "../../components/common/NoticeStrip.jsx";
 import SectionHeader from "../../components/common/SectionHeader.jsx";
-import SkeletonGroup from "../../components/common/SkeletonGroup.jsx";
-import SkeletonRow from "../../components/common/SkeletonRow.jsx";
+import SkeletonList from "../../components/common/SkeletonList.jsx";
 import PagedList from "../../components/layout/PagedList.jsx";
 import ScreenLayout from "../../components/layout/ScreenLayout.jsx";
 import DiamondBalanceCard from "../../components/shop/DiamondBalanceCard.jsx";
@@ -76,11 +75,7 @@ export default function ShopScreen({ navigation, route }) {
                         <LedgerRow entry={item} />
                     </CardSegment>
                 )}
-                skeleton={
-                    <SkeletonGroup>
-                        <SkeletonRow />
-                    </SkeletonGroup>
-                }
+                skeleton={<SkeletonList />}
                 empty={
                     <EmptyState
                         compact
