@@ -8,8 +8,8 @@ import { expect, test } from "../support/browser/fixtures.js";
 import { failBackend, navigateTo, stallBackend } from "../support/browser/pageStates.js";
 import { updateDocument } from "../support/documents.js";
 
-// react-native-paper-dates renders unnamed elements in its dialogs, and has no props that name them.
-const PICKER_OPTIONS = { exclude: "[aria-modal]" };
+// react-native-paper-dates has no props that name its dialogs or the icons inside its labelled buttons.
+const PICKER_OPTIONS = { ignoredRules: ["aria-dialog-name", "role-img-alt"] };
 
 function getButton(page, name) {
     return page.getByRole("button", { name, exact: true });
@@ -60,6 +60,20 @@ test("new challenge", async ({ openApp, t, capture }) => {
     await getButton(page, t("common.done")).click();
     await page.getByRole("button", { name: `${t("board.form.time")}:` }).click();
     await capture(page, "form-time", PICKER_OPTIONS);
+    await getButton(page, "toggle keyboard").click();
+    await capture(page, "form-time-keyboard", PICKER_OPTIONS);
+    await getButton(page, t("common.done")).click();
+
+    await page.getByRole("button", { name: `${t("common.city.label")}:` }).click();
+    await capture(page, "city-picker");
+    await page.getByRole("textbox", { name: t("common.city.search") }).fill("Tokyo");
+    await expect(page.getByText(t("common.city.noMatch"))).toBeVisible();
+    await capture(page, "city-picker-empty");
+    await getButton(page, t("common.dismiss")).click();
+
+    await getButton(page, t("common.close")).click();
+    await expect(page.getByText(t("common.discard.title"))).toBeVisible();
+    await capture(page, "form-discard");
 });
 
 test("challenge detail", async ({ openApp, t, capture }) => {

@@ -70,6 +70,7 @@ export default function ScheduleField({ control, name }) {
                     validRange={{ startDate: startOfDay(now), endDate: lastDate }}
                     startYear={new Date(now).getFullYear()}
                     endYear={lastDate.getFullYear()}
+                    placeholder={t("board.form.date")}
                     saveLabel={t("common.done")}
                     onConfirm={handleDateConfirm}
                     onDismiss={() => setOpenPicker(null)}

@@ -46,8 +46,8 @@ export const test = baseTest.extend({
     },
 
     /**
-     * `capture(page, name, { exclude })` saves screenshots/<area>/<name>.<language>.<width>.png and scans
-     * the page. `exclude` is the CSS selector of a library's element that the app cannot label.
+     * `capture(page, name, { ignoredRules })` saves screenshots/<area>/<name>.<language>.<size>.png and scans
+     * the page. `ignoredRules` lists the axe rules that a library on the page breaks.
      */
     async capture({ locale }, use, testInfo) {
         const area = path.basename(testInfo.file, ".scenes.js");
