@@ -45,6 +45,9 @@ test("loading, empty and error", async ({ openApp, t, capture }) => {
     await navigateTo(page, "/events");
     await expect(page.getByText(t("events.empty.title"))).toBeVisible();
     await capture(page, "events-empty");
+    await page.getByRole("tab", { name: t("events.tabs.brackets") }).click();
+    await expect(page.getByText(t("bracket.list.emptyTitle"))).toBeVisible();
+    await capture(page, "events-brackets-empty");
 
     const failingPage = await openApp({ player: await createPlayer(), path: "/shop" });
     await expect(failingPage.getByText(t("shop.ledger.empty.title"))).toBeVisible();
@@ -52,6 +55,10 @@ test("loading, empty and error", async ({ openApp, t, capture }) => {
     await navigateTo(failingPage, "/events");
     await expect(failingPage.getByText(t("common.loadFailed"))).toBeVisible();
     await capture(failingPage, "events-error");
+    await failingPage.getByRole("tab", { name: t("events.tabs.brackets") }).click();
+    await expect(failingPage.getByText(t("bracket.list.mine"))).toBeVisible();
+    await expect(failingPage.getByText(t("common.loadFailed"))).toBeVisible();
+    await capture(failingPage, "events-brackets-error");
 });
 
 test("an entrant's view", async ({ openApp, t, capture }) => {

@@ -1,12 +1,13 @@
 import { createPlayer } from "../../dev/seed/createPlayer.js";
 import { expect, test } from "../support/browser/fixtures.js";
-import { failBackend, navigateTo, stallBackend } from "../support/browser/pageStates.js";
+import { failBackend, navigateTo, stallBackend, stallFirestore } from "../support/browser/pageStates.js";
 
-// The screens that read on opening. The tabs and the match history have these states in their own scenes.
+// The screens that read on opening. The other tabs and the match history have these states in their own scenes.
 const PATHS_BY_SCREEN = {
     challenge: "/challenge/seed-tainan",
     notifications: "/notifications",
     moderation: "/moderation",
+    "battle-tab": "/battle",
     match: "/match/seed-match-1",
     "match-detail": "/history/seed-match-1",
     tournament: "/events/seed-winter-cup",
@@ -51,3 +52,30 @@ for (const [name, path] of Object.entries(PATHS_BY_SCREEN)) {
         await capture(page, `${name}-offline`);
     });
 }
+
+test("comments while loading and after a failure", async ({ openApp, capture, t }) => {
+    const page = await openApp({ player: await createPlayer() });
+    const challengeCard = page.getByRole("button", { name: "Daan Park, north pavilion" });
+    await expect(challengeCard).toContainText("Kai");
+    await failBackend(page);
+    const resumeBackend = await stallBackend(page);
+    await challengeCard.click();
+    await expect(page.getByRole("heading", { name: t("board.comments.title") })).toBeVisible();
+    await capture(page, "comments-loading");
+
+    resumeBackend();
+    await expect(page.getByRole("heading", { name: t("common.loadFailed") })).toBeVisible();
+    await capture(page, "comments-error");
+});
+
+test("the first read of the profile, online and offline", async ({ openApp, capture, t }) => {
+    const page = await openApp({ player: await createPlayer(), path: "about:blank" });
+    await stallFirestore(page);
+    await page.goto("/");
+    await expect(page.getByText(t("app.connecting"))).toBeVisible();
+    await capture(page, "connecting");
+
+    await page.context().setOffline(true);
+    await expect(page.getByRole("button", { name: t("app.signOut") })).toBeVisible();
+    await capture(page, "connecting-offline");
+});

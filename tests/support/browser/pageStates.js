@@ -20,17 +20,26 @@ export async function navigateTo(page, path) {
     }, path);
 }
 
-/** Holds every later request to the backend, for a loading state. Returns the function that sends them. */
-export async function stallBackend(page) {
-    let resumeBackend;
+async function stallRequests(page, matchesUrl) {
+    let resumeRequests;
     const resumed = new Promise((resolve) => {
-        resumeBackend = resolve;
+        resumeRequests = resolve;
     });
-    await page.route(isBackendUrl, async (route) => {
+    await page.route(matchesUrl, async (route) => {
         await resumed;
         await route.fallback();
     });
-    return resumeBackend;
+    return resumeRequests;
+}
+
+/** Holds every later request to the backend, for a loading state. Returns the function that sends them. */
+export function stallBackend(page) {
+    return stallRequests(page, isBackendUrl);
+}
+
+/** As `stallBackend`, but only for Firestore, so that a stored session can still be restored. */
+export function stallFirestore(page) {
+    return stallRequests(page, isFirestoreUrl);
 }
 
 /**
