@@ -42,7 +42,6 @@ export default function AbandonedStage({ match }) {
         <ScreenLayout
             scroll
             header="close"
-            backdrop="arena"
             toolbar={
                 <CurrencyLabel tournamentId={match.tournamentId} tournamentName={match.tournamentName} />
             }

@@ -32,11 +32,16 @@ export default function StakeSlots({ match }) {
                     <AppText variant="caption">{t(`battle.staking.${getMatchSide(match, userId)}`)}</AppText>
                 )}
                 {stake === null ? (
-                    <AppText aria-hidden variant={variant} color={colors.outline}>
+                    <AppText aria-hidden variant={variant} maxFontSizeMultiplier={1.1} color={colors.outline}>
                         —
                     </AppText>
                 ) : (
-                    <CurrencyAmount currency={getMatchCurrency(match)} amount={stake} variant={variant} />
+                    <CurrencyAmount
+                        currency={getMatchCurrency(match)}
+                        amount={stake}
+                        variant={variant}
+                        maxFontSizeMultiplier={1.1}
+                    />
                 )}
                 <StatusBadge
                     icon={isConfirmed ? "check" : "dots-horizontal"}

@@ -2,7 +2,7 @@ import { Children } from "react";
 import { StyleSheet, Text } from "react-native";
 import { colors, fontFamilies, typography } from "../../theme/theme.js";
 
-const CJK_PATTERN = /[\u2E80-\u9FFF\uF900-\uFAFF]/;
+const CJK_PATTERN = /[\u2E80-\u9FFF\uF900-\uFAFF\uFF00-\uFFEF]/;
 const MAX_FONT_SCALE = 1.6;
 
 function containsCjk(children) {

@@ -11,8 +11,9 @@ export default function BalancePill({ currency = "coins", amount, onPress, style
     if (amount === undefined) {
         return null;
     }
+    const amountProps = { currency, amount, maxFontSizeMultiplier: 1.15 };
     if (!onPress) {
-        return <CurrencyAmount currency={currency} amount={amount} style={[styles.pill, style]} />;
+        return <CurrencyAmount {...amountProps} style={[styles.pill, style]} />;
     }
     return (
         <PressableSurface
@@ -21,7 +22,7 @@ export default function BalancePill({ currency = "coins", amount, onPress, style
             style={[styles.target, style]}
         >
             <View aria-hidden>
-                <CurrencyAmount currency={currency} amount={amount} style={styles.pill} />
+                <CurrencyAmount {...amountProps} style={styles.pill} />
             </View>
         </PressableSurface>
     );

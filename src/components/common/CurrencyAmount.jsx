@@ -12,15 +12,16 @@ const ICON_TO_FONT_RATIO = 0.85;
 /**
  * An icon and an amount of `currency` ("coins", "diamonds" or "tokens"), announced as "640 star coins".
  * `signed` adds + or −. With `countFrom`, the number counts from that value and on every later change.
+ * Other props go to `AppText`.
  */
 export default function CurrencyAmount({
     currency = "coins",
     amount,
     variant = "numeral",
-    color,
     signed = false,
     countFrom,
     style,
+    ...textProps
 }) {
     const { t } = useTranslation();
     const visual = currencyVisuals[currency];
@@ -35,7 +36,7 @@ export default function CurrencyAmount({
         >
             <AppIcon name={visual.icon} size={iconSize} color={visual.color} />
             {countFrom === undefined ? (
-                <AppText variant={variant} color={color}>
+                <AppText variant={variant} {...textProps}>
                     {format(amount)}
                 </AppText>
             ) : (
@@ -44,7 +45,7 @@ export default function CurrencyAmount({
                     from={countFrom}
                     format={format}
                     variant={variant}
-                    color={color}
+                    {...textProps}
                 />
             )}
         </View>

@@ -42,7 +42,7 @@ export default function EmptyState({
                 </AppText>
             ) : null}
             {message ? (
-                <AppText color={colors.onSurfaceVariant} align="center">
+                <AppText color={colors.onSurfaceVariant} align="center" style={styles.message}>
                     {message}
                 </AppText>
             ) : null}
@@ -75,5 +75,6 @@ const styles = StyleSheet.create({
     },
     small: { gap: spacing.sm, paddingVertical: spacing.md },
     title: { marginTop: spacing.md },
+    message: { maxWidth: "100%" },
     action: { marginTop: spacing.sm, paddingHorizontal: spacing.xxl },
 });

@@ -12,6 +12,7 @@ export default function GradientHeading({
     variant = "display",
     align = "left",
     numberOfLines,
+    maxFontSizeMultiplier = MAX_FONT_SCALE,
     style,
     children,
 }) {
@@ -21,7 +22,7 @@ export default function GradientHeading({
         <AppText
             key={index}
             variant={variant}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
             color={mixColors(...gradients.heading, (index + 0.5) / characters.length)}
         >
             {character}
@@ -32,7 +33,7 @@ export default function GradientHeading({
             variant={variant}
             align={align}
             numberOfLines={numberOfLines}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
         >
             {glyphs}
         </AppText>

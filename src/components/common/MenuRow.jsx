@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
         alignItems: "center",
         gap: spacing.md,
         minHeight: sizes.button,
-        paddingVertical: spacing.xs,
+        paddingVertical: spacing.sm,
     },
     disabled: { opacity: 0.4 },
     text: { flex: 1 },

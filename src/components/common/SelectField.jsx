@@ -26,7 +26,7 @@ export default function SelectField({
                 <FieldFrame invalid={Boolean(error)}>
                     <View style={styles.text}>
                         {value ? (
-                            <AppText variant="caption" style={styles.label}>
+                            <AppText variant="caption" maxFontSizeMultiplier={1.15} style={styles.label}>
                                 {label}
                             </AppText>
                         ) : null}

@@ -27,6 +27,7 @@ export default function TextField({
     maxCharacters,
     password = false,
     multiline = false,
+    readOnly = false,
     onFocus,
     onBlur,
     style,
@@ -37,6 +38,7 @@ export default function TextField({
     const [isFocused, setIsFocused] = useState(false);
     const [isRevealed, setIsRevealed] = useState(false);
     const isLabelRaised = isFocused || Boolean(value) || Boolean(placeholder);
+    const focusColor = isFocused ? colors.primary : undefined;
     const characterCount = maxCharacters ? countCharacters(value) : 0;
 
     function handleFocus(event) {
@@ -61,6 +63,7 @@ export default function TextField({
                     selectionColor={colors.primary}
                     keyboardAppearance="dark"
                     multiline={multiline}
+                    readOnly={readOnly}
                     scrollEnabled={CAN_MULTILINE_SCROLL || !multiline}
                     secureTextEntry={password && !isRevealed}
                     {...(password && { autoCapitalize: "none", autoCorrect: false })}
@@ -70,6 +73,7 @@ export default function TextField({
                         styles.input,
                         multiline && styles.multiline,
                         isLabelRaised && (multiline ? styles.multilineUnderLabel : styles.underLabel),
+                        readOnly && styles.readOnly,
                         inputStyle,
                     ]}
                     {...inputProps}
@@ -78,7 +82,7 @@ export default function TextField({
                     <AppText
                         aria-hidden
                         variant="caption"
-                        color={isFocused ? colors.primary : undefined}
+                        color={error ? colors.error : focusColor}
                         numberOfLines={1}
                         maxFontSizeMultiplier={1.15}
                         style={styles.label}
@@ -131,6 +135,7 @@ const styles = StyleSheet.create({
         outlineWidth: 0,
         outlineStyle: "solid",
     },
+    readOnly: { color: colors.outline },
     underLabel: { paddingTop: spacing.xl + spacing.xxs, paddingBottom: spacing.sm - spacing.xxs },
     multiline: { minHeight: MULTILINE_MIN_HEIGHT, maxHeight: MULTILINE_MAX_HEIGHT, textAlignVertical: "top" },
     // A margin, not padding, so that scrolled text does not pass under the label.

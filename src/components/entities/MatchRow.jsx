@@ -62,10 +62,14 @@ export default function MatchRow({ match }) {
                         {match.tournamentId ? `${time} · ${match.tournamentName}` : time}
                     </AppText>
                 </View>
-                <StatusBadge label={t(`battle.history.outcome.${outcome}`)} color={color} />
-                {match.settlement && (
-                    <View style={[styles.figures, isCompact && styles.stackedFigures]}>
-                        <AppText variant={isCompact ? "numeral" : "title"}>{score}</AppText>
+                <View style={[styles.figures, isCompact && styles.stackedFigures]}>
+                    <View style={styles.figures}>
+                        <StatusBadge label={t(`battle.history.outcome.${outcome}`)} color={color} />
+                        {match.settlement && (
+                            <AppText variant={isCompact ? "numeral" : "title"}>{score}</AppText>
+                        )}
+                    </View>
+                    {match.settlement && (
                         <CurrencyAmount
                             signed
                             currency={getMatchCurrency(match)}
@@ -73,8 +77,8 @@ export default function MatchRow({ match }) {
                             color={color}
                             style={styles.change}
                         />
-                    </View>
-                )}
+                    )}
+                </View>
             </PressableSurface>
         </View>
     );
@@ -92,6 +96,6 @@ const styles = StyleSheet.create({
     },
     text: { flex: 1 },
     figures: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-    stackedFigures: { flexDirection: "column", alignItems: "flex-end", gap: 0 },
+    stackedFigures: { flexDirection: "column", alignItems: "flex-end", gap: spacing.xxs },
     change: { minWidth: 52, justifyContent: "flex-end", gap: spacing.xxs },
 });

@@ -16,7 +16,7 @@ export default function PlayerHeader({ userId, caption, avatarSize, opensProfile
                     {name}
                 </AppText>
                 {caption ? (
-                    <AppText variant="caption" numberOfLines={1}>
+                    <AppText variant="caption" numberOfLines={2}>
                         {caption}
                     </AppText>
                 ) : null}

@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
         gap: spacing.sm,
         minWidth: sizes.touchTarget,
     },
-    title: { flexShrink: 1, lineHeight: 22 },
+    title: { flexShrink: 1, minWidth: 0, lineHeight: 22 },
 });

@@ -9,7 +9,11 @@ export default function TabHeader({ title, actions }) {
     return (
         <View style={styles.header}>
             <View style={styles.title}>
-                <GradientHeading variant={isCompact ? "headline" : "display"} numberOfLines={1}>
+                <GradientHeading
+                    variant={isCompact ? "headline" : "display"}
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1.1}
+                >
                     {title}
                 </GradientHeading>
             </View>

@@ -13,6 +13,7 @@ export default function BalanceCard({ profile: { starCoins, titleLevel }, childr
                     amount={starCoins}
                     countFrom={starCoins}
                     variant="display"
+                    maxFontSizeMultiplier={1}
                     style={styles.coins}
                 />
                 <View style={styles.actions}>{children}</View>

@@ -29,17 +29,19 @@ export default function TitleRow({ title, heldLevel }) {
                 <AppText variant="title" color={color}>
                     {t(`titles.${title.name}`)}
                 </AppText>
-                <CurrencyAmount amount={title.minCoins} color={colors.onSurfaceVariant} />
+                <View style={styles.details}>
+                    <CurrencyAmount amount={title.minCoins} color={colors.onSurfaceVariant} />
+                    {isLocked ? (
+                        <AppText variant="caption">{t("me.titles.locked")}</AppText>
+                    ) : (
+                        <StatusBadge
+                            icon="check"
+                            label={unlockedLabel}
+                            color={isHeld ? colors.onSurface : colors.primary}
+                        />
+                    )}
+                </View>
             </View>
-            {isLocked ? (
-                <AppText variant="caption">{t("me.titles.locked")}</AppText>
-            ) : (
-                <StatusBadge
-                    icon="check"
-                    label={unlockedLabel}
-                    color={isHeld ? colors.onSurface : colors.primary}
-                />
-            )}
         </SurfaceCard>
     );
 }
@@ -52,4 +54,11 @@ const styles = StyleSheet.create({
         paddingLeft: spacing.md,
     },
     text: { flex: 1, gap: spacing.xxs },
+    details: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        justifyContent: "space-between",
+        gap: spacing.xs,
+    },
 });
