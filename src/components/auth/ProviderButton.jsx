@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { colors } from "../../theme/theme.js";
+import { StyleSheet } from "react-native";
+import { colors, spacing } from "../../theme/theme.js";
 import PillButton from "../common/PillButton.jsx";
 
 const VISUALS_BY_PROVIDER = {
@@ -20,7 +21,11 @@ export default function ProviderButton({ providerName, pending, disabled, onPres
             pending={pending}
             disabled={disabled}
             onPress={onPress}
-            style={!disabled && { backgroundColor }}
+            style={[styles.button, !disabled && { backgroundColor }]}
         />
     );
 }
+
+const styles = StyleSheet.create({
+    button: { paddingHorizontal: spacing.sm },
+});

@@ -13,23 +13,25 @@ export default function StackHeader({ kind, title, actions, onBack, backLabel })
     const { t } = useTranslation();
     const navigation = useNavigation();
     const [actionsWidth, setActionsWidth] = useState(sizes.touchTarget);
-    // The leading side mirrors the actions' width, which centres the title until the title needs that room.
+    // The spacer takes free room first, up to the actions' extra width, which centres the title where it fits.
+    // It grows rather than shrinks, because any share of a shrink would wrap a title that fits.
     return (
         <View style={styles.header}>
-            <View style={[styles.leading, { flexBasis: actionsWidth }]}>
+            <View style={styles.leading}>
                 <RoundIconButton
                     icon={ICONS[kind]}
                     label={backLabel ?? t(`common.${kind}`)}
                     onPress={onBack ?? (() => navigation.goBack())}
                 />
             </View>
+            <View style={[styles.spacer, { maxWidth: actionsWidth - sizes.touchTarget }]} />
             {title ? (
                 <AppText
                     role="heading"
                     variant="title"
                     align="center"
                     numberOfLines={2}
-                    maxFontSizeMultiplier={1.2}
+                    maxFontSizeMultiplier={1.15}
                     style={styles.title}
                 >
                     {title}
@@ -48,8 +50,9 @@ export default function StackHeader({ kind, title, actions, onBack, backLabel })
 }
 
 const styles = StyleSheet.create({
-    header: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-    leading: { flexGrow: 1, flexShrink: 1000, minWidth: sizes.touchTarget },
+    header: { flexDirection: "row", alignItems: "center" },
+    leading: { flexGrow: 1 },
+    spacer: { flexGrow: 1000 },
     trailing: { flexGrow: 1, alignItems: "flex-end" },
     actions: {
         flexDirection: "row",
@@ -58,5 +61,5 @@ const styles = StyleSheet.create({
         gap: spacing.sm,
         minWidth: sizes.touchTarget,
     },
-    title: { flexShrink: 1, minWidth: 0, lineHeight: 22 },
+    title: { flexShrink: 1, minWidth: 0, marginHorizontal: spacing.sm, lineHeight: 22 },
 });

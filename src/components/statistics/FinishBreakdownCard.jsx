@@ -11,6 +11,7 @@ import FinishDonut from "./FinishDonut.jsx";
 
 const DONUT_SIZE = 104;
 const COMPACT_DONUT_SIZE = 92;
+const MAX_LEGEND_FONT_SCALE = 1.15;
 
 /** The finish-type chart, with the most-used finish and each type's count. */
 export default function FinishBreakdownCard({ finishCounts }) {
@@ -42,8 +43,12 @@ export default function FinishBreakdownCard({ finishCounts }) {
                             size={16}
                             color={finishVisuals[type].color}
                         />
-                        <AppText style={styles.name}>{t(`finishes.${type}`)}</AppText>
-                        <AppText variant="numeral">{formatNumber(finishCounts[type])}</AppText>
+                        <AppText maxFontSizeMultiplier={MAX_LEGEND_FONT_SCALE} style={styles.name}>
+                            {t(`finishes.${type}`)}
+                        </AppText>
+                        <AppText variant="numeral" maxFontSizeMultiplier={MAX_LEGEND_FONT_SCALE}>
+                            {formatNumber(finishCounts[type])}
+                        </AppText>
                     </View>
                 ))}
             </View>
