@@ -5,8 +5,9 @@ import { getButton } from "../support/browser/battle.js";
 import { expect, test } from "../support/browser/fixtures.js";
 import { failBackend, navigateTo, stallBackend } from "../support/browser/pageStates.js";
 import { callOverHttp } from "../support/callOverHttp.js";
-import { updateDocument } from "../support/documents.js";
+import { readDocument, updateDocument } from "../support/documents.js";
 import { ageMatch, createMatchFlows, readActiveMatchId, writeOpenTournament } from "../support/matchFlows.js";
+import { waitUntil } from "../support/waitUntil.js";
 
 const MEI = { email: "mei@spinward.example", password: TEST_PASSWORD };
 
@@ -170,7 +171,8 @@ test("a tournament match with the longest names and a late queue", async ({ open
 
     await getButton(page, t("battle.staking.start")).click();
     await recordFinish(page, t, "extreme", guest);
-    await waitForText(page, t("battle.sync.synced"));
+    // The stored finish renews the deadline, and "Synced" is also on the screen before the press is rendered.
+    await waitUntil(async () => (await readDocument(`matches/${scene.matchId}`)).events.length === 1);
     await ageMatch(scene.matchId, 21 * MINUTE_MS);
     await waitForText(page, t("battle.scoring.idleWarning", { minutes: 9 }));
     await page.context().setOffline(true);
