@@ -8,9 +8,10 @@ import SurfaceCard from "../common/SurfaceCard.jsx";
 import { useIsCompactScreen } from "../layout/useIsCompactScreen.js";
 import RisingPoints from "./RisingPoints.jsx";
 import ScorePanelHeader from "./ScorePanelHeader.jsx";
+import ScoreTotal from "./ScoreTotal.jsx";
 
 /** One player's total. `newFinish` is the record operation that has just added to it, if any. */
-function ScorePanel({ userId, name, color, points, targetPoints, newFinish }) {
+function ScorePanel({ matchId, userId, name, color, points, targetPoints, newFinish }) {
     const { t } = useTranslation();
     const isCompact = useIsCompactScreen();
     return (
@@ -23,16 +24,13 @@ function ScorePanel({ userId, name, color, points, targetPoints, newFinish }) {
             style={[styles.panel, isCompact && styles.compactPanel]}
         >
             <ScorePanelHeader userId={userId} name={name} color={color} isCompact={isCompact} />
-            <View style={isCompact ? styles.compactTotal : styles.total}>
-                <AppText
-                    variant={isCompact ? "hero" : "score"}
-                    color={color}
-                    maxFontSizeMultiplier={1}
-                    style={styles.totalText}
-                >
-                    {points}
-                </AppText>
-            </View>
+            <ScoreTotal
+                matchId={matchId}
+                userId={userId}
+                points={points}
+                variant={isCompact ? "hero" : "score"}
+                color={color}
+            />
             <View style={styles.segments}>
                 {Array.from({ length: targetPoints }, (_, index) => (
                     <View
@@ -56,10 +54,6 @@ export default memo(ScorePanel);
 const styles = StyleSheet.create({
     panel: { flex: 1, alignItems: "center", gap: 0, padding: spacing.md },
     compactPanel: { paddingVertical: spacing.sm },
-    // A box of fixed height with its text out of the flow, so that a new total lays out nothing around it.
-    total: { alignSelf: "stretch", height: typography.score.lineHeight },
-    compactTotal: { alignSelf: "stretch", height: typography.hero.lineHeight },
-    totalText: { position: "absolute", inset: 0, textAlign: "center" },
     segments: { flexDirection: "row", justifyContent: "center", alignSelf: "stretch", gap: spacing.xs },
     segment: { flex: 1, maxWidth: 26, height: 6, borderRadius: radii.pill, backgroundColor: colors.track },
     matchPoint: { height: typography.badge.lineHeight, marginTop: spacing.sm },

@@ -3,7 +3,6 @@ import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../theme/theme.js";
-import { useValueAfterPaint } from "../../utils/useValueAfterPaint.js";
 import ScorePanel from "./ScorePanel.jsx";
 import { playOperationHaptic } from "./haptics.js";
 import { getSideColor } from "./matchVisuals.js";
@@ -14,7 +13,6 @@ export default function Scoreboard({ match, names }) {
     // An acknowledgement replaces the operation object, and a discarded queue lowers the seq; neither is a new tap.
     const playedSeq = useRef(initialSeq);
     const newOperation = match.lastAppliedSeq > initialSeq ? match.operations.at(-1) : null;
-    const animatedOperation = useValueAfterPaint(newOperation);
 
     useEffect(() => {
         if (newOperation && newOperation.seq > playedSeq.current) {
@@ -28,12 +26,13 @@ export default function Scoreboard({ match, names }) {
             {match.playerIds.map((userId) => (
                 <ScorePanel
                     key={userId}
+                    matchId={match.id}
                     userId={userId}
                     name={names[userId]}
                     color={getSideColor(match, userId)}
                     points={getPlayerPoints(match, userId)}
                     targetPoints={match.targetPoints}
-                    newFinish={animatedOperation?.scorerSideUserId === userId ? animatedOperation : null}
+                    newFinish={newOperation?.scorerSideUserId === userId ? newOperation : null}
                 />
             ))}
         </View>

@@ -15,7 +15,7 @@ import DecidingFinishSheet from "./DecidingFinishSheet.jsx";
 import FinishButtons from "./FinishButtons.jsx";
 import LiveMatchNotices from "./LiveMatchNotices.jsx";
 import PairedMatchLayout from "./PairedMatchLayout.jsx";
-import QueuedScoreboard from "./QueuedScoreboard.jsx";
+import Scoreboard from "./Scoreboard.jsx";
 import SyncStatus from "./SyncStatus.jsx";
 import { getMatchCurrency } from "./matchVisuals.js";
 import { usePlayerNames } from "./usePlayerNames.js";
@@ -100,7 +100,7 @@ export default function ScoringStage({ match }) {
             footer={footer}
         >
             <LiveMatchNotices matchId={match.id} expiresAt={match.expiresAt} />
-            <QueuedScoreboard match={match} names={names} />
+            <Scoreboard match={match} names={names} />
             <View style={styles.buttons}>
                 <FinishButtons userId={match.hostId} onPress={handleFinish} />
                 <FinishButtons userId={match.guestId} onPress={handleFinish} />

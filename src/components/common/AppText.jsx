@@ -18,7 +18,7 @@ export default function AppText({ variant = "body", color, align, style, childre
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={[
                 styles.text,
-                typography[variant],
+                variantStyles[variant],
                 needsSystemBold && styles.systemBold,
                 color && { color },
                 align && { textAlign: align },
@@ -30,6 +30,8 @@ export default function AppText({ variant = "body", color, align, style, childre
         </Text>
     );
 }
+
+const variantStyles = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
     text: { color: colors.onSurface },

@@ -1,5 +1,8 @@
 import { Pressable, StyleSheet } from "react-native";
 
+// A phone holds the feedback of a quick tap by itself; a browser needs this delay to do the same.
+const RELEASE_DELAY_MS = 80;
+
 /** The base of every control: a `Pressable` with a role, an accessible `label` and press feedback. */
 export default function PressableSurface({
     label,
@@ -13,14 +16,13 @@ export default function PressableSurface({
             role={role}
             aria-label={label}
             disabled={disabled}
-            style={({ pressed }) => [styles.released, style, pressed && styles.pressed]}
+            delayPressOut={RELEASE_DELAY_MS}
+            style={({ pressed }) => [style, pressed && styles.pressed]}
             {...pressableProps}
         />
     );
 }
 
 const styles = StyleSheet.create({
-    // Changing a transform needs no layout, but adding one does.
-    released: { transform: [{ scale: 1 }] },
     pressed: { opacity: 0.72, transform: [{ scale: 0.98 }] },
 });

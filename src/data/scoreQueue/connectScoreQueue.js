@@ -10,8 +10,6 @@ import { createScoreQueue } from "./createScoreQueue.js";
 const PERMANENT_REASONS = ["match-not-found", "invalid-request"];
 
 async function submitOperations(firebase, request) {
-    // Preparing the request would delay the frame that shows the tap.
-    await waitForPaint();
     try {
         return await callFunction(firebase, "submitScoreOperations", request);
     } catch (error) {
@@ -32,5 +30,6 @@ export function connectScoreQueue(firebase, userId) {
         },
         submitOperations: (request) => submitOperations(firebase, request),
         createOperationId: randomUUID,
+        waitForPaint,
     });
 }
