@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { BRACKET_SECTIONS } from "@spinward/domain";
-import { memo, useCallback, useRef, useState } from "react";
+import { BRACKET_SECTIONS, describeBracket } from "@spinward/domain";
+import { memo, useCallback, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useIsOnline } from "../../context/connectivity.js";
@@ -22,13 +22,17 @@ import UnlockSheet from "./sheets/UnlockSheet.jsx";
 // Where a user without a profile continues, by session status.
 const ONBOARDING_ROUTES = { signedOut: "Login", connecting: "Connecting", needsProfile: "ProfileSetup" };
 
-/** The screen of a bracket. `state` is from describeBracket, and `isDisconnected` tells that the server is lost. */
-function BracketLayout({ bracket, results, state, isDisconnected, updatedAt }) {
+/** The screen of a bracket. `isDisconnected` tells that its listeners have lost the server. */
+function BracketLayout({ bracket, results, isDisconnected, updatedAt }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { status } = useSession();
     const isOnline = useIsOnline();
     const role = useBracketRole(bracket);
+    const state = useMemo(
+        () => describeBracket(bracket.playerNames, results),
+        [bracket.playerNames, results],
+    );
     const { readyMatches, playedCount, matchCount } = state;
     const gridRef = useRef(null);
     // Each jump has its own `key`, so the content mounts again at the new position.

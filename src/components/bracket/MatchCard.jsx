@@ -2,13 +2,25 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { colors, radii } from "../../theme/theme.js";
+import { colors, radii, spacing } from "../../theme/theme.js";
 import AppText from "../common/AppText.jsx";
 import PressableSurface from "../common/PressableSurface.jsx";
 import { areMatchPropsEqual } from "./areMatchPropsEqual.js";
 import { CARD_BODY_HEIGHT, CARD_HEADER_HEIGHT } from "./grid/gridLayout.js";
 import MatchCardSide from "./MatchCardSide.jsx";
-import { formatMatchSummary, formatMatchTitle, MATCH_SIDES } from "./matchText.js";
+import { formatMatchSummary, formatMatchTitle, getSideText, MATCH_SIDES } from "./matchText.js";
+
+function describeSide(t, match, side) {
+    const isWinner = match.winner === side;
+    const isFinished = match.status === "finished";
+    const otherOutcome = isFinished ? "lost" : null;
+    return {
+        seed: match[`${side}Seed`],
+        text: getSideText(t, match, side),
+        score: match[`${side}Score`] ?? (isFinished && isWinner ? t("bracket.match.walkoverShort") : null),
+        outcome: isWinner ? "won" : otherOutcome,
+    };
+}
 
 /** A match, as a button that calls `onSelect(slot)`. `isListed` adds the round's name and lets the text grow. */
 function MatchCard({ match, highlightedSeed, isListed = false, onSelect }) {
@@ -21,7 +33,7 @@ function MatchCard({ match, highlightedSeed, isListed = false, onSelect }) {
 
     return (
         <PressableSurface label={label} onPress={() => onSelect(match.slot)}>
-            <View style={styles.header}>
+            <View style={[styles.header, isListed && styles.listedHeader]}>
                 <AppText
                     variant="code"
                     color={colors.onSurfaceVariant}
@@ -40,8 +52,8 @@ function MatchCard({ match, highlightedSeed, isListed = false, onSelect }) {
                 {MATCH_SIDES.map((side) => (
                     <MatchCardSide
                         key={side}
-                        match={match}
                         side={side}
+                        {...describeSide(t, match, side)}
                         isHighlighted={Boolean(highlightedSeed) && match[`${side}Seed`] === highlightedSeed}
                         allowFontScaling={isListed}
                     />
@@ -55,6 +67,7 @@ export default memo(MatchCard, areMatchPropsEqual);
 
 const styles = StyleSheet.create({
     header: { flexDirection: "row", alignItems: "center", minHeight: CARD_HEADER_HEIGHT },
+    listedHeader: { marginBottom: spacing.xs },
     slot: { flex: 1 },
     body: {
         minHeight: CARD_BODY_HEIGHT,

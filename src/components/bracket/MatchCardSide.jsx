@@ -1,19 +1,17 @@
-import { useTranslation } from "react-i18next";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { colors, spacing } from "../../theme/theme.js";
 import AppText from "../common/AppText.jsx";
-import { getSideText } from "./matchText.js";
 
-/** One line of a `MatchCard`: seed, name or placeholder, and score. */
-export default function MatchCardSide({ match, side, isHighlighted, allowFontScaling }) {
-    const { t } = useTranslation();
-    const seed = match[`${side}Seed`];
-    const isWinner = match.winner === side;
-    const isFinished = match.status === "finished";
-    const isMuted = seed === null || (isFinished && !isWinner);
+/**
+ * One line of a `MatchCard`. `text` is a name or a placeholder, and `outcome` is "won", "lost" or null.
+ * `score` is a number, the mark of a walkover, or null.
+ */
+function MatchCardSide({ side, seed, text, score, outcome, isHighlighted, allowFontScaling }) {
+    const isWinner = outcome === "won";
+    const isMuted = seed === null || outcome === "lost";
     const color = isMuted && !isHighlighted ? colors.outline : colors.onSurface;
-    const score = match[`${side}Score`] ?? (isFinished && isWinner ? t("bracket.match.walkoverShort") : null);
     const textProps = { numberOfLines: 1, allowFontScaling };
     const nameVariant = isWinner ? "bodyStrong" : "body";
 
@@ -33,12 +31,12 @@ export default function MatchCardSide({ match, side, isHighlighted, allowFontSca
                 style={styles.name}
                 {...textProps}
             >
-                {getSideText(t, match, side)}
+                {text}
             </AppText>
             {score !== null && (
                 <View style={[styles.score, isWinner && styles.winnerScore]}>
                     <AppText
-                        variant={match.aScore === null ? "badge" : "numeral"}
+                        variant={typeof score === "number" ? "numeral" : "badge"}
                         color={isWinner ? colors.onPrimary : color}
                         {...textProps}
                     >
@@ -49,6 +47,8 @@ export default function MatchCardSide({ match, side, isHighlighted, allowFontSca
         </View>
     );
 }
+
+export default memo(MatchCardSide);
 
 const styles = StyleSheet.create({
     side: { flexGrow: 1, flexDirection: "row", alignItems: "center", minHeight: 35 },

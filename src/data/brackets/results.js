@@ -2,12 +2,13 @@ import { parseSnapshot } from "@spinward/domain";
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useRef } from "react";
 
+import { waitForPaint } from "../../utils/waitForPaint.js";
 import { useAction } from "../core/actions.js";
 import { useListener } from "../core/liveQueries.js";
 import { appendResult, buildNewerResultsQuery } from "./appendResult.js";
 
 // The SDK's work for each snapshot grows with the listener's result set, so the listener restarts beyond this size.
-const MAX_LISTENED_RESULT_COUNT = 16;
+const MAX_LISTENED_RESULT_COUNT = 6;
 
 function getResultsQueryKey(shareSlug) {
     return ["bracketResults", shareSlug];
@@ -34,7 +35,7 @@ export function useBracketResults(shareSlug) {
     const restartLargeListener = useEffectEvent(() => {
         if (listenedCountRef.current > MAX_LISTENED_RESULT_COUNT) {
             listenedCountRef.current = 0;
-            resultsQuery.refetch();
+            waitForPaint().then(resultsQuery.refetch);
         }
     });
     useEffect(() => restartLargeListener(), [resultsQuery.updatedAt]);

@@ -2,14 +2,12 @@ import { useContext } from "react";
 
 import GridCard from "./GridCard.jsx";
 import { isCardInBounds, isConnectorInBounds } from "./gridLayout.js";
-import { LatestMatchesContext } from "./latestMatchesContext.js";
+import { MatchLookupContext } from "./matchLookupContext.js";
 import MatchConnector from "./MatchConnector.jsx";
 
 /** The cards and connectors of the `cells` that lie within `bounds`. */
 export default function GridCards({ cells, bounds, highlightedSeed, onSelectMatch }) {
-    const matchesBySlot = useContext(LatestMatchesContext);
-    // A removed match keeps its cell until the layout follows.
-    const getLatestMatch = (match) => matchesBySlot.get(match.slot) ?? match;
+    const getLatestMatch = useContext(MatchLookupContext);
     return (
         <>
             {cells
@@ -20,7 +18,7 @@ export default function GridCards({ cells, bounds, highlightedSeed, onSelectMatc
                         left={left}
                         lineY={lineY}
                         nextLineY={nextLineY}
-                        isDecided={getLatestMatch(match).winner !== null}
+                        isDecided={Boolean(getLatestMatch(match.slot)?.winner)}
                     />
                 ))}
             {cells
@@ -28,7 +26,7 @@ export default function GridCards({ cells, bounds, highlightedSeed, onSelectMatc
                 .map(({ match, left, top }) => (
                     <GridCard
                         key={match.slot}
-                        match={getLatestMatch(match)}
+                        match={{ ...match, ...getLatestMatch(match.slot) }}
                         left={left}
                         top={top}
                         highlightedSeed={highlightedSeed}

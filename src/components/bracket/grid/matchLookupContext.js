@@ -1,4 +1,4 @@
 import { createContext } from "react";
 
-/** A bracket's matches by slot, which can be one frame ahead of the grid's layout. */
-export const LatestMatchesContext = createContext(null);
+/** Holds `(slot) => match` for the latest results, which can be one frame ahead of the grid's layout. */
+export const MatchLookupContext = createContext(null);
