@@ -127,6 +127,8 @@ test("scores entered offline survive a restart and settle once on reconnection",
     await updateDocument(`matches/${matchId}/presence/${host.userId}`, { heartbeatAt });
     await expect(guestPage.getByText("Reconnecting")).toBeVisible();
 
+    // The panels are found by name, and the cache that holds the opponent's name is saved with a delay.
+    await hostPage.waitForFunction((name) => JSON.stringify(localStorage).includes(name), guest.nickname);
     // A browser cannot load the app offline, so the restart happens with the backend unreachable instead.
     const resumeBackend = await stallBackend(hostPage);
     await hostPage.context().setOffline(false);

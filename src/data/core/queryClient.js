@@ -9,6 +9,8 @@ import { getUserStorageKey } from "../../services/userStorage.js";
 const CACHE_LIFETIME_MS = 7 * DAY_MS;
 const STALE_TIME_MS = 15 * SECOND_MS;
 const SERIALIZATION_DELAY_MS = 200;
+// What arrives just before the app is killed is not saved. The default interval makes that up to 2 s.
+const SAVE_INTERVAL_MS = 250;
 // Android reads at most 2 MB from one AsyncStorage entry, and a Chinese character takes 3 bytes.
 const MAX_PERSISTED_LENGTH = 600000;
 
@@ -73,7 +75,12 @@ export function startQueryPersistence(queryClient, userId) {
     const key = getUserStorageKey(userId, "queries");
     const [unsubscribe, restored] = persistQueryClient({
         queryClient,
-        persister: createAsyncStoragePersister({ storage, key, serialize: serializeCache }),
+        persister: createAsyncStoragePersister({
+            storage,
+            key,
+            serialize: serializeCache,
+            throttleTime: SAVE_INTERVAL_MS,
+        }),
         maxAge: CACHE_LIFETIME_MS,
         dehydrateOptions: {
             shouldDehydrateMutation: () => false,

@@ -10,6 +10,8 @@ import { createScoreQueue } from "./createScoreQueue.js";
 const PERMANENT_REASONS = ["match-not-found", "invalid-request"];
 
 async function submitOperations(firebase, request) {
+    // Preparing the request would delay the frame that shows the tap.
+    await waitForPaint();
     try {
         return await callFunction(firebase, "submitScoreOperations", request);
     } catch (error) {
@@ -30,6 +32,5 @@ export function connectScoreQueue(firebase, userId) {
         },
         submitOperations: (request) => submitOperations(firebase, request),
         createOperationId: randomUUID,
-        waitForPaint,
     });
 }

@@ -11,9 +11,8 @@ const RETRY_DELAYS_MS = [1, 2, 4, 8].map((seconds) => seconds * SECOND_MS);
  * @param {Function} submitOperations `({ matchId, operations })`. Resolves to `{ match?, rejectionReason? }`
  *   for an answer, and rejects for a failure that a retry may overcome.
  * @param {Function} createOperationId Returns a unique ID.
- * @param {Function} [waitForPaint] Resolves once a change is on screen. Saving and sending follow it.
  */
-export function createScoreQueue({ storage, submitOperations, createOperationId, waitForPaint }) {
+export function createScoreQueue({ storage, submitOperations, createOperationId }) {
     const listeners = new Set();
     let state = EMPTY_QUEUE_STATE;
     let status = { isRestored: false, hasSendFailed: false, hasSaveFailed: false };
@@ -44,7 +43,6 @@ export function createScoreQueue({ storage, submitOperations, createOperationId,
         notifyListeners();
         // Sign-out clears the storage after `stop`, so a later save would leave the user's data behind.
         lastSave = lastSave
-            .then(waitForPaint)
             .then(() => isStopped || storage.save(nextState))
             .then(
                 () => setStatus("hasSaveFailed", false),
