@@ -7,7 +7,8 @@ import { useAction, useCallable } from "./core/actions.js";
 import { callFunction } from "./core/callFunction.js";
 import { useLiveDocument, useLiveRows } from "./core/liveQueries.js";
 import { updateOwnedDocument } from "./core/ownedWrites.js";
-import { PAGE_SIZE, usePagedQuery } from "./core/serverQueries.js";
+import { RequestError, runRequest } from "./core/requestErrors.js";
+import { PAGE_SIZE, readDocument, usePagedQuery } from "./core/serverQueries.js";
 
 const FINISHED_QUERY_KEY = ["tournaments", "finished"];
 const NEWEST_FIRST = orderBy("createdAt", "desc");
@@ -152,6 +153,12 @@ async function saveDraft(firebase, draft) {
         }
         // An earlier attempt to publish succeeded, and its response was lost.
         await updatePublishedTournament(firebase, draft);
+        const { startTokens } = await runRequest(() =>
+            readDocument(firebase.firestore, `tournaments/${draft.tournamentId}`),
+        );
+        if (startTokens !== draft.startTokens) {
+            throw new RequestError("start-tokens-locked", { startTokens });
+        }
     }
 }
 

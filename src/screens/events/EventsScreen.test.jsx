@@ -66,6 +66,16 @@ test("a draft is saved without any diamonds and appears in the list", async () =
     expect(await screen.findByRole("button", { name: /^Spring Open, Draft/ })).toBeOnTheScreen();
 });
 
+test("changed starting tokens are refused once the open draft has been published", async () => {
+    const path = await renderOwnTournament({ status: "draft" });
+    await typeText("Starting tokens", "250");
+    await updateDocument(path, { status: "open" });
+
+    await pressControl("Save draft");
+
+    expect(await screen.findByText(/already published with 100 starting tokens/)).toBeOnTheScreen();
+});
+
 test("a draft is deleted after a confirmation", async () => {
     const path = await renderOwnTournament({ status: "draft" });
 
