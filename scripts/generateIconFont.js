@@ -4,7 +4,9 @@ import { findIconGlyphs } from "./support/findIconGlyphs.js";
 import { resolvePath } from "./support/paths.js";
 
 const glyphs = findIconGlyphs();
-const fullFont = await readFile(resolvePath("node_modules/@mdi/font/fonts/materialdesignicons-webfont.ttf"));
+const fullFont = await readFile(
+    new URL(import.meta.resolve("@mdi/font/fonts/materialdesignicons-webfont.ttf")),
+);
 const font = await subsetFont(fullFont, Object.values(glyphs).join(""));
 
 await writeFile(resolvePath("assets/fonts/icons.ttf"), font);

@@ -1,8 +1,8 @@
 import { readFileSync } from "node:fs";
+import { createRequire } from "node:module";
 import { listSourceFiles } from "./listSourceFiles.js";
-import { resolvePath } from "./paths.js";
 
-const CATALOGUE_PATH = resolvePath("node_modules/@mdi/font/scss/_variables.scss");
+const CATALOGUE_PATH = createRequire(import.meta.url).resolve("@mdi/font/scss/_variables.scss");
 const CATALOGUE_ENTRY = /"([a-z0-9-]+)": ([0-9A-F]{5})/g;
 const NAME_LITERAL = /"([a-z0-9-]+)"/g;
 
