@@ -26,11 +26,13 @@ export default function TournamentFooter({ tournament, ownEntry }) {
         );
     }
     if (!listEntrantIds(tournament).includes(userId)) {
+        // The cached copy of a tournament has no code.
         return (
             <PillButton
                 variant="secondary"
                 icon="account-plus-outline"
                 label={t("events.detail.enter")}
+                disabled={!tournament.inviteCode}
                 pending={join.isPending}
                 onPress={() => join.mutate({ code: tournament.inviteCode })}
             />
