@@ -2,7 +2,8 @@ import { useEffect } from "react";
 
 /**
  * A scanner without a camera, for the browser and for tests. `emitScan(text)` delivers one scan to the open
- * viewfinder; a browser test or the browser's console calls it as `emitFakeScan(text)`.
+ * viewfinder; a browser test or the browser's console calls it as `emitFakeScan(text)`, and changes the permission
+ * with `setFakeCameraPermission({ status, canAskAgain })`.
  */
 export function createFakeScanner({ permission = { status: "granted", canAskAgain: true } } = {}) {
     const listeners = new Set();
@@ -20,6 +21,7 @@ export function createFakeScanner({ permission = { status: "granted", canAskAgai
     }
 
     globalThis.emitFakeScan = emitScan;
+    globalThis.setFakeCameraPermission = (nextPermission) => Object.assign(permission, nextPermission);
     return {
         getPermission: async () => permission,
         requestPermission: async () => permission,

@@ -197,3 +197,13 @@ test("a tournament match with the longest names and a late queue", async ({ open
     await waitForText(page, t("battle.history.outcome.abandoned"));
     await capture(page, "history-longest");
 });
+
+test("joining without camera access", async ({ openApp, capture, t }) => {
+    const page = await openApp({ player: await createPlayer(), path: "/battle" });
+    const joinButton = getButton(page, t("battle.join.title"));
+    await joinButton.waitFor();
+    await page.evaluate(() => globalThis.setFakeCameraPermission({ status: "denied", canAskAgain: false }));
+    await joinButton.click();
+    await waitForText(page, t("battle.scanner.deniedTitle"));
+    await capture(page, "join-camera-denied");
+});

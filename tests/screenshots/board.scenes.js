@@ -8,8 +8,8 @@ import { expect, test } from "../support/browser/fixtures.js";
 import { failBackend, navigateTo, stallBackend } from "../support/browser/pageStates.js";
 import { updateDocument } from "../support/documents.js";
 
-// react-native-paper-dates has no props that name its dialogs or the icons inside its labelled buttons.
-const PICKER_OPTIONS = { ignoredRules: ["aria-dialog-name", "role-img-alt"] };
+// react-native-paper-dates has no prop that names its dialogs.
+const PICKER_OPTIONS = { ignoredRules: ["aria-dialog-name"] };
 
 function getButton(page, name) {
     return page.getByRole("button", { name, exact: true });

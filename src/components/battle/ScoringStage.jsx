@@ -96,7 +96,7 @@ export default function ScoringStage({ match }) {
             title={t("battle.firstTo", { points: match.targetPoints })}
             actions={<BalancePill currency={getMatchCurrency(match)} amount={match.hostStake} />}
             showOfflineStrip={false}
-            contentStyle={styles.content}
+            contentStyle={[styles.content, isCompact && styles.compactContent]}
             footer={footer}
         >
             <LiveMatchNotices matchId={match.id} expiresAt={match.expiresAt} />
@@ -119,6 +119,7 @@ export default function ScoringStage({ match }) {
 
 const styles = StyleSheet.create({
     content: { gap: spacing.sm, paddingBottom: 0 },
+    compactContent: { gap: spacing.xs },
     buttons: { flexGrow: 1, flexDirection: "row", gap: spacing.gap },
     statusRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
     events: { flex: 1, flexDirection: "row", gap: spacing.xs },

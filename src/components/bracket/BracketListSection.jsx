@@ -10,8 +10,7 @@ import ErrorState from "../common/ErrorState.jsx";
 import MenuCard from "../common/MenuCard.jsx";
 import PillButton from "../common/PillButton.jsx";
 import SectionHeader from "../common/SectionHeader.jsx";
-import SkeletonGroup from "../common/SkeletonGroup.jsx";
-import SkeletonRow from "../common/SkeletonRow.jsx";
+import SkeletonList from "../common/SkeletonList.jsx";
 import PagedListFooter from "../layout/PagedListFooter.jsx";
 import BracketRow from "./BracketRow.jsx";
 
@@ -28,11 +27,7 @@ export default function BracketListSection({ tournamentId, canCreate = !tourname
 
     function renderPlaceholder() {
         if (query.isPending) {
-            return (
-                <SkeletonGroup count={2}>
-                    <SkeletonRow />
-                </SkeletonGroup>
-            );
+            return <SkeletonList count={2} />;
         }
         if (query.error) {
             return <ErrorState compact error={query.error} onRetry={query.refetch} />;

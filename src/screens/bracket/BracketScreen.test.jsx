@@ -34,7 +34,11 @@ async function submitPassword(password) {
 }
 
 async function expectSavedResults(shareSlug, expectedResults) {
-    await waitFor(() => expect(screen.queryByLabelText("Score for Player 1")).not.toBeOnTheScreen());
+    await waitFor(() =>
+        expect(
+            screen.queryByLabelText("Score for Player 1", { includeHiddenElements: true }),
+        ).not.toBeOnTheScreen(),
+    );
     expect(await readCollection(`brackets/${shareSlug}/results`)).toMatchObject(expectedResults);
 }
 
