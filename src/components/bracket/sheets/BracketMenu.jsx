@@ -57,11 +57,10 @@ function BracketMenu({ visible, bracket: { shareSlug, title, ownerId }, role, on
             onPress: () => setSheetName("delete"),
         },
     ];
-    const historyAction = {
-        label: t("bracket.views.history"),
-        icon: "history",
-        onPress: () => onChangeView("history"),
-    };
+    const viewActions = [
+        { label: t("bracket.views.placements"), icon: "podium", onPress: () => onChangeView("placements") },
+        { label: t("bracket.views.history"), icon: "history", onPress: () => onChangeView("history") },
+    ];
     const reportAction = role !== "guest" && {
         label: t("bracket.menu.report"),
         icon: "flag-outline",
@@ -73,7 +72,7 @@ function BracketMenu({ visible, bracket: { shareSlug, title, ownerId }, role, on
             <ActionSheet
                 visible={visible}
                 title={title}
-                actions={[historyAction, ...(role === "owner" ? ownerActions : [reportAction])]}
+                actions={[...viewActions, ...(role === "owner" ? ownerActions : [reportAction])]}
                 onClose={onClose}
             />
             <BottomSheet title={t("bracket.menu.rename")} {...getSheetProps("rename")}>
