@@ -26,7 +26,7 @@ export default function FinishTimeline({ match, showUndone = false, newestFirst 
             <View key={seq} accessible role="listitem" style={styles.row}>
                 <AppIcon name={icon} color={isUndone ? colors.outline : color} />
                 <View style={isCompact ? styles.twoLines : styles.oneLine}>
-                    <AppText variant="bodyStrong" style={isUndone && styles.undone}>
+                    <AppText variant="bodyStrong" style={[styles.finish, isUndone && styles.undone]}>
                         {t(`battle.finishes.${type}`)}
                     </AppText>
                     <View style={styles.scorer}>
@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
         gap: spacing.sm,
     },
     twoLines: { flex: 1, paddingVertical: spacing.xs },
+    finish: { flexShrink: 0 },
     undone: { color: colors.onSurfaceVariant, textDecorationLine: "line-through" },
     scorer: { flexShrink: 1, flexDirection: "row", gap: spacing.xs },
     name: { flexShrink: 1 },
