@@ -1,7 +1,6 @@
-import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 
-import App from "./src/App.jsx";
+import { registerApp } from "./src/registerApp.jsx";
 import { parseAppConfig } from "./src/services/appConfig.js";
 import { createBilling } from "./src/services/billing.js";
 import { createCameraScanner } from "./src/services/cameraScanner.js";
@@ -31,4 +30,4 @@ const services = {
     signInProviders: createSignInProviders({ config }),
 };
 
-registerRootComponent(() => <App services={services} />);
+registerApp(services);

@@ -1,9 +1,8 @@
-import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { browserSessionPersistence } from "firebase/auth";
 import { Platform } from "react-native";
 
-import App from "../src/App.jsx";
+import { registerApp } from "../src/registerApp.jsx";
 import { createAppServices } from "./createAppServices.js";
 import { createFakeKeychain } from "./fakeKeychain.js";
 import { createFakeScanner } from "./fakeScanner.js";
@@ -30,4 +29,4 @@ function createPhoneServices() {
 
 const services = Platform.OS === "web" ? createBrowserServices() : createPhoneServices();
 
-registerRootComponent(() => <App services={services} />);
+registerApp(services);

@@ -1,6 +1,5 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
-import { preventAutoHideAsync as holdSplashScreen } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { I18nextProvider } from "react-i18next";
@@ -16,9 +15,6 @@ import { createQueryClient } from "./data/core/queryClient.js";
 import { i18n, restoreLanguage } from "./locales/i18n.js";
 import RootNavigator from "./navigation/RootNavigator.jsx";
 import { FONT_SOURCES } from "./theme/fonts.js";
-
-// The navigator hides it, once the session, the cache and the fonts have loaded.
-holdSplashScreen();
 
 /** The whole app. The entry point chooses `services`: real ones in production, stand-ins in development. */
 export default function App({ services }) {
