@@ -32,15 +32,17 @@ function decideJoin({ tournament, entrantCount, account, entry }) {
 /** Admits users in one transaction with one write to the tournament. Returns the decisions by user ID. */
 async function admitUsers(tournamentId, requestedUserIds) {
     const userIds = [...new Set(requestedUserIds)];
-    const tournament = await readTournament(tournamentId);
-    const initialCount = listEntrantIds(tournament).length;
-    const entryFields = { tournamentId, tokens: tournament.startTokens, now: Date.now() };
+    const accountReferences = userIds.map(getAccountReference);
+    const entryReferences = userIds.map((userId) => getEntryReference(tournamentId, userId));
 
     return getFirestore().runTransaction(async (transaction) => {
-        const [accounts, entries] = await Promise.all([
-            transaction.getAll(...userIds.map(getAccountReference)),
-            transaction.getAll(...userIds.map((userId) => getEntryReference(tournamentId, userId))),
+        const [tournament, snapshots] = await Promise.all([
+            readTournament(tournamentId),
+            transaction.getAll(...accountReferences, ...entryReferences),
         ]);
+        const [accounts, entries] = [snapshots.slice(0, userIds.length), snapshots.slice(userIds.length)];
+        const initialCount = listEntrantIds(tournament).length;
+        const entryFields = { tournamentId, tokens: tournament.startTokens, now: Date.now() };
         const decisions = new Map();
         const admittedIds = [];
         userIds.forEach((userId, index) => {
