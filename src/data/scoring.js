@@ -12,7 +12,7 @@ export function useScoreQueueValue(selectValue) {
 }
 
 /** Like useScoreQueueValue, but renders one frame later, so that a tap's first frame holds only the new total. */
-function useDeferredScoreQueueValue(selectValue) {
+export function useDeferredScoreQueueValue(selectValue) {
     const queue = useScoreQueue();
     const subscribe = useCallback(
         (listener) => queue.subscribe(() => waitForPaint().then(listener)),

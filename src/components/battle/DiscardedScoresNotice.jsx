@@ -1,14 +1,15 @@
 import { useTranslation } from "react-i18next";
 
 import { useScoreQueue } from "../../context/scoreQueue.js";
-import { useScoreQueueValue } from "../../data/scoring.js";
+import { useDeferredScoreQueueValue } from "../../data/scoring.js";
 import NoticeStrip from "../common/NoticeStrip.jsx";
 
 /** Explains why queued scores were not counted. With `matchId`, only for that match. */
 export default function DiscardedScoresNotice({ matchId }) {
     const { t } = useTranslation();
     const queue = useScoreQueue();
-    const discarded = useScoreQueueValue((snapshot) =>
+    // Deferred like the match, or the notice would show for one frame on the stage that is about to be replaced.
+    const discarded = useDeferredScoreQueueValue((snapshot) =>
         !matchId || snapshot.serverMatch?.id === matchId ? snapshot.discarded : null,
     );
     if (!discarded) {
