@@ -2,8 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "../../theme/theme.js";
 import SkeletonBlock from "../common/SkeletonBlock.jsx";
 import SkeletonGroup from "../common/SkeletonGroup.jsx";
-import SkeletonRow from "../common/SkeletonRow.jsx";
-import SurfaceCard from "../common/SurfaceCard.jsx";
+import SkeletonRowsCard from "../common/SkeletonRowsCard.jsx";
 
 const POSTER_HEIGHT = 170;
 const TILE_HEIGHT = 72;
@@ -19,11 +18,7 @@ export default function TournamentSkeleton() {
                     <SkeletonBlock key={index} height={TILE_HEIGHT} radius={radii.tile} style={styles.tile} />
                 ))}
             </View>
-            <SurfaceCard>
-                <SkeletonRow />
-                <SkeletonRow />
-                <SkeletonRow />
-            </SurfaceCard>
+            <SkeletonRowsCard />
         </SkeletonGroup>
     );
 }

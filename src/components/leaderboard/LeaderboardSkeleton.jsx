@@ -2,8 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "../../theme/theme.js";
 import SkeletonBlock from "../common/SkeletonBlock.jsx";
 import SkeletonGroup from "../common/SkeletonGroup.jsx";
-import SkeletonRow from "../common/SkeletonRow.jsx";
-import SurfaceCard from "../common/SurfaceCard.jsx";
+import SkeletonRowsCard from "../common/SkeletonRowsCard.jsx";
 
 const BLOCK_HEIGHTS = [72, 100, 56];
 const AVATAR_SIZE = 56;
@@ -21,11 +20,7 @@ export default function LeaderboardSkeleton() {
                     </View>
                 ))}
             </View>
-            <SurfaceCard>
-                <SkeletonRow />
-                <SkeletonRow />
-                <SkeletonRow />
-            </SurfaceCard>
+            <SkeletonRowsCard />
         </SkeletonGroup>
     );
 }
