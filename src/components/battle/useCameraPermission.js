@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
-import { AppState } from "react-native";
 
 import { useServices } from "../../context/services.js";
+import { useForegroundListener } from "../../data/core/foreground.js";
 
 /**
  * Returns `{ permission, requestPermission }`; `permission` is null until it is known. It asks on first use,
@@ -16,13 +16,8 @@ export function useCameraPermission() {
             .getPermission()
             .then((current) => (current.status === "undetermined" ? scanner.requestPermission() : current))
             .then(setPermission);
-        const subscription = AppState.addEventListener("change", (appState) => {
-            if (appState === "active") {
-                scanner.getPermission().then(setPermission);
-            }
-        });
-        return () => subscription.remove();
     }, [scanner]);
+    useForegroundListener(() => scanner.getPermission().then(setPermission));
 
     return { permission, requestPermission: () => scanner.requestPermission().then(setPermission) };
 }
