@@ -24,6 +24,8 @@ test("acceptance 2: a challenge 10 minutes ahead is rejected, and one an hour ah
         openApp({ player: await createPlayer() }),
         openApp({ player: await createPlayer() }),
     ]);
+    // The empty state replaces the floating button of the same name, which would lose a press in progress.
+    await expect(page.getByRole("heading", { name: "The arena is open" })).toBeVisible();
     await page.getByRole("button", { name: "Post a challenge" }).click();
     await page.getByRole("radio", { name: "Scheduled" }).click();
     await page.getByRole("textbox", { name: "Venue" }).fill(venue);
